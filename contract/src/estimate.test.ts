@@ -43,7 +43,11 @@ describe('estimateResponseSchema', () => {
       expect(estimateResponseSchema.parse({ ...estimate, [field]: value })[field]).toBe(value);
     });
 
-    test.each([-0.1, 500.1, NaN, null, undefined, '20'])('rejects %p', (value) => {
+    test('is rounded to one decimal place', () => {
+      expect(estimateResponseSchema.parse({ ...estimate, [field]: 12.46 })[field]).toBe(12.5);
+    });
+
+    test.each([-0.01, 500.01, NaN, null, undefined, '20'])('rejects %p', (value) => {
       expect(estimateResponseSchema.safeParse({ ...estimate, [field]: value }).success).toBe(false);
     });
   });

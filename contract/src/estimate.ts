@@ -19,7 +19,12 @@ export const estimateRequestSchema = z.strictObject({
   description: z.string().trim().min(1).max(MAX_DESCRIPTION_LENGTH),
 });
 
-const gramsSchema = z.number().min(0).max(MAX_ESTIMATE_GRAMS);
+/** Rounds to one decimal place, the precision of a meal, after the range check. */
+const gramsSchema = z
+  .number()
+  .min(0)
+  .max(MAX_ESTIMATE_GRAMS)
+  .overwrite((grams) => Math.round(grams * 10) / 10);
 
 export const estimateResponseSchema = z.object({
   fatG: gramsSchema,
