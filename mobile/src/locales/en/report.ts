@@ -1,0 +1,47 @@
+export const reportText = {
+  title: 'Enzyme and meal log',
+  origin: 'Self-reported in WithMeals.',
+  noMeals: 'No meals were logged in this period.',
+  noChart: 'There are no rated meals with fat to chart.',
+  productColumns: ['Product', 'Lipase units per pill', 'First use', 'Last use'],
+  outcomes: 'Outcomes',
+  medianColumns: ['Meal size', 'Outcomes', 'Median lipase per g fat, meals that worked'],
+  allMeals: 'All meals',
+  intakeColumns: ['Intake and data quality', 'Value'],
+  loggedDays: 'Logged days',
+  averagePills: 'Average pills per logged day',
+  averageLipase: 'Average lipase units per logged day',
+  fatWithoutPills: 'Meals with fat but no pills',
+  aiEstimated: 'Meals with AI-estimated counts',
+  perKgColumns: ['Lipase by body weight', 'Units per kg'],
+  averagePerDay: 'Average per day',
+  highestPerDay: 'Highest per day',
+  highestPerMeal: 'Highest per meal',
+  method:
+    'The chart leaves out unrated meals and meals without fat; overlapping outcomes are ' +
+    'stacked. A logged day has at least one meal and may be incomplete. All figures, ' +
+    'including first and last use, cover this period only.',
+  diary: 'Diary',
+  diaryColumns: {
+    time: 'Time',
+    meal: 'Meal',
+    fat: 'Fat (g)',
+    protein: 'Protein (g)',
+    carbs: 'Carbs (g)',
+    dose: 'Pills',
+    lipase: 'Lipase units',
+    ratio: 'Lipase per g fat',
+    outcome: 'Outcome',
+  },
+  diaryUnits: {
+    fat: 'g fat',
+    protein: 'g protein',
+    carbs: 'g carbs',
+    lipase: 'lipase units',
+    ratio: 'per g fat',
+  },
+  aiEstimate: 'AI-estimated counts',
+  dayTotal: 'Day total',
+  formatPeriod: (start: string, end: string, timeZone: string): string =>
+    `${start} to ${end} · Time zone: ${timeZone}`,
+};
