@@ -1,0 +1,12 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import type { Database } from '@/db/database';
+import { useServices } from '@/providers/ServicesContext';
+
+import { queryKeys } from './queryKeys';
+
+export function useOpenDatabase(): UseQueryResult<Database> {
+  const { openDatabase } = useServices();
+  // A static query ignores invalidation, so the app never opens a second connection.
+  return useQuery({ queryKey: queryKeys.database, queryFn: openDatabase, staleTime: 'static' });
+}

@@ -1,0 +1,14 @@
+import { type Context, createContext, use } from 'react';
+
+/** Creates a context without a default value, and a hook that throws outside its provider. */
+export function createRequiredContext<Value>(name: string): [Context<Value | null>, () => Value] {
+  const context = createContext<Value | null>(null);
+
+  function useValue(): Value {
+    const value = use(context);
+    if (value === null) throw new Error(`Context has no provider: name=${name}`);
+    return value;
+  }
+
+  return [context, useValue];
+}
