@@ -1,0 +1,1 @@
+export { EditEnzymeScreen as default } from '@/components/enzymes/EditEnzymeScreen';

@@ -1,0 +1,1 @@
+export { EnzymeListScreen as default } from '@/components/enzymes/EnzymeListScreen';

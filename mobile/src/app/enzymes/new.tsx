@@ -1,0 +1,1 @@
+export { AddEnzymeScreen as default } from '@/components/enzymes/AddEnzymeScreen';

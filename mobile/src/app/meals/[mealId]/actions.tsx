@@ -1,0 +1,1 @@
+export { MealActionsScreen as default } from '@/components/home/MealActionsScreen';

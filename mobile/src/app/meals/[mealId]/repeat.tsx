@@ -1,0 +1,1 @@
+export { RepeatMealScreen as default } from '@/components/meal-entry/MealEntryScreens';

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+
+import { Caption, Column, Row, Text } from '@/design-system';
+
+interface FigureProps {
+  value: string;
+  label: string;
+  marker?: ReactNode;
+  testID?: string;
+}
+
+/** A number above its label. */
+export function Figure({ value, label, marker, testID }: FigureProps): ReactNode {
+  return (
+    <Column accessible aria-label={`${value} ${label}`}>
+      <Row gap="xs">
+        {marker}
+        <Text variant="smallNumeral" testID={testID}>
+          {value}
+        </Text>
+      </Row>
+      <Caption>{label}</Caption>
+    </Column>
+  );
+}

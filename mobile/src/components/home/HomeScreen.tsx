@@ -1,0 +1,51 @@
+import { type ReactNode, useState } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Column, IconButton, SplitRow, Text } from '@/design-system';
+import { homeText } from '@/locales/en/home';
+
+import { HomeFooter } from './HomeFooter';
+import { HomeHeader } from './HomeHeader';
+import { HomeNotice } from './HomeNotice';
+import { MealList } from './MealList';
+import { MealSearch } from './MealSearch';
+import { TodayCard } from './TodayCard';
+
+export function HomeScreen(): ReactNode {
+  const insets = useSafeAreaInsets();
+  const [isSearching, setIsSearching] = useState(false);
+
+  const listHeader = (
+    <>
+      <Column gap="sm">
+        <TodayCard />
+        <HomeNotice />
+      </Column>
+      <SplitRow>
+        <Text role="heading" variant="strong" color="secondaryText">
+          {homeText.previousMeals}
+        </Text>
+        <IconButton
+          icon="search"
+          label={homeText.search}
+          onPress={() => setIsSearching(true)}
+          testID="home-search"
+        />
+      </SplitRow>
+    </>
+  );
+
+  return (
+    <Column fills style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
+      {isSearching ? (
+        <MealSearch onClose={() => setIsSearching(false)} />
+      ) : (
+        <>
+          <HomeHeader />
+          <MealList header={listHeader} />
+        </>
+      )}
+      <HomeFooter showsFrequentMeals={!isSearching} />
+    </Column>
+  );
+}
