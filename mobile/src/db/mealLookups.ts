@@ -1,4 +1,4 @@
-import { and, asc, between, eq, gt, gte, inArray, notInArray, type SQL, sql } from 'drizzle-orm';
+import { and, asc, between, eq, gt, gte, notInArray, type SQL, sql } from 'drizzle-orm';
 
 import { resolveRangeStart } from '@/domain/dateRange';
 import type { Meal } from '@/domain/meal';
@@ -7,72 +7,14 @@ import {
   MIN_SUGGESTION_PREFIX_LENGTH,
   rankFrequentMeals,
   RATING_AGE_RANGE_MS,
-  SIMILAR_FAT_TOLERANCE_G,
-  SIMILAR_MEAL_COUNT,
-  type SimilarMeals,
   TYPING_CHECK,
 } from '@/domain/mealHistory';
-import { convertToTenths } from '@/utils/numberFormatting';
 import { createSearchKey } from '@/utils/searchKey';
 
 import type { Orm } from './database';
 import { listMealsSince } from './mealReads';
 import { NEWEST_FIRST, selectMeals } from './mealRows';
 import { additionalDoses, meals } from './schema';
-
-/**
- * Selects the newest `limit` meals that are near `fatG` and meet `condition`.
- *
- * A range scan on fat would sort every similar meal, and a scan by date would read the whole log
- * when few meals are similar. This query instead seeks the newest rows of each of the 201 possible
- * fat values in an index, so its cost does not depend on the size of the log.
- */
-function selectNewestNearFat(
-  orm: Orm,
-  fatG: number,
-  condition: SQL,
-  limit: number,
-): Promise<Meal[]> {
-  const newestFirst = sql`order by eaten_at desc, created_at desc, id desc limit ${limit}`;
-  const mealIds = sql`(
-    with recursive fat(tenths) as (
-      select ${convertToTenths(fatG - SIMILAR_FAT_TOLERANCE_G)}
-      union all
-      select tenths + 1 from fat where tenths < ${convertToTenths(fatG + SIMILAR_FAT_TOLERANCE_G)}
-    ),
-    -- The newest meals can only have the fat values whose own newest meals rank highest.
-    newest_fat(tenths) as (
-      select tenths from fat join meals on meals.rowid = (
-        select rowid from meals where fat_tenths = fat.tenths and ${condition} ${newestFirst}
-      ) ${newestFirst}
-    )
-    select id from newest_fat join meals on meals.rowid in (
-      select rowid from meals where fat_tenths = newest_fat.tenths and ${condition} ${newestFirst}
-    )
-  )`;
-  return selectMeals(orm, { where: inArray(meals.id, mealIds), limit });
-}
-
-export async function findSimilarMeals(
-  orm: Orm,
-  fatG: number,
-  excludedMealId: string | null,
-): Promise<SimilarMeals> {
-  const isOtherMeal = sql`id is not ${excludedMealId}`;
-  const latestMeals = await selectNewestNearFat(orm, fatG, isOtherMeal, SIMILAR_MEAL_COUNT);
-  if (latestMeals.some((meal) => meal.outcome === 'worked')) {
-    return { latestMeals, earlierWorkedMeal: null };
-  }
-
-  // The literal, unlike a bound parameter, always matches the partial index meals_worked_fat.
-  const [workedMeal] = await selectNewestNearFat(
-    orm,
-    fatG,
-    sql`outcome = 'worked' and ${isOtherMeal}`,
-    1,
-  );
-  return { latestMeals, earlierWorkedMeal: workedMeal ?? null };
-}
 
 /** Finds the oldest unrated meal whose age is within `RATING_AGE_RANGE_MS`. */
 export async function findMealToRate(orm: Orm, now: number): Promise<Meal | null> {

@@ -1,12 +1,25 @@
-import { desc, inArray, type SQL, sql } from 'drizzle-orm';
+import { desc, type SQL, sql } from 'drizzle-orm';
 
 import type { Dose } from '@/domain/dose';
 import type { EstimateSource, Meal, Outcome } from '@/domain/meal';
 
 import type { Orm } from './database';
-import { additionalDoses, meals } from './schema';
+import { meals } from './schema';
 
 export const NEWEST_FIRST = [desc(meals.eatenAt), desc(meals.createdAt), desc(meals.id)];
+
+/** A meal's additional doses as a JSON array of `Dose`, or null for the many meals without any. */
+const additionalDosesJson = sql`
+  case when exists (select 1 from additional_doses where meal_id = meals.id) then (
+    select json_group_array(json_object(
+      'enzymeId', enzyme_id,
+      'pills', pills,
+      'enzymeNameSnapshot', enzyme_name_snapshot,
+      'lipaseUnitsPerPillSnapshot', lipase_units_per_pill_snapshot,
+      'proteaseUnitsPerPillSnapshot', protease_units_per_pill_snapshot
+    ) order by dose_index)
+    from additional_doses where meal_id = meals.id
+  ) end`;
 
 /** The selected columns, in the order of `MealValues`. */
 const MEAL_COLUMNS = {
@@ -27,6 +40,7 @@ const MEAL_COLUMNS = {
   repeatedFromId: meals.repeatedFromId,
   createdAt: meals.createdAt,
   updatedAt: meals.updatedAt,
+  additionalDoses: additionalDosesJson,
 };
 
 type MealValues = [
@@ -47,6 +61,7 @@ type MealValues = [
   repeatedFromId: string | null,
   createdAt: number,
   updatedAt: number,
+  additionalDoses: string | null,
 ];
 
 function convertToMeal([
@@ -67,6 +82,7 @@ function convertToMeal([
   repeatedFromId,
   createdAt,
   updatedAt,
+  additionalDoses,
 ]: MealValues): Meal {
   const firstDose: Dose = {
     enzymeId,
@@ -82,7 +98,7 @@ function convertToMeal([
     fatG: fatTenths / 10,
     proteinG: proteinTenths / 10,
     carbsG: carbsTenths === null ? null : carbsTenths / 10,
-    doses: [firstDose],
+    doses: additionalDoses ? [firstDose, ...(JSON.parse(additionalDoses) as Dose[])] : [firstDose],
     outcome,
     notes,
     estimateSource,
@@ -90,21 +106,6 @@ function convertToMeal([
     createdAt,
     updatedAt,
   };
-}
-
-async function appendAdditionalDoses(orm: Orm, selectedMeals: Meal[]): Promise<void> {
-  const mealsById = new Map(selectedMeals.map((meal) => [meal.id, meal]));
-  // One JSON parameter holds any number of IDs; SQLite limits the number of bound parameters.
-  const mealIds = sql`(select value from json_each(${JSON.stringify([...mealsById.keys()])}))`;
-  const rows = await orm
-    .select()
-    .from(additionalDoses)
-    .where(inArray(additionalDoses.mealId, mealIds))
-    .orderBy(additionalDoses.mealId, additionalDoses.doseIndex);
-
-  for (const { mealId, doseIndex, ...dose } of rows) {
-    mealsById.get(mealId)?.doses.push(dose);
-  }
 }
 
 interface MealSelection {
@@ -128,7 +129,5 @@ export async function selectMeals(
     .limit(limit)
     .offset(offset)
     .values();
-  const selectedMeals = (rows as MealValues[]).map(convertToMeal);
-  if (selectedMeals.length > 0) await appendAdditionalDoses(orm, selectedMeals);
-  return selectedMeals;
+  return (rows as MealValues[]).map(convertToMeal);
 }

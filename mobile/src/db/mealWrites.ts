@@ -1,17 +1,14 @@
 import { eq } from 'drizzle-orm';
-import chunk from 'lodash/chunk';
 
 import type { Meal, MealDetails } from '@/domain/meal';
 import { createSearchKey } from '@/utils/searchKey';
 
 import type { Orm } from './database';
+import { insertRows } from './insertRows';
 import { findMeal } from './mealReads';
 import { additionalDoses, meals } from './schema';
 
-/** Keeps an INSERT far below SQLite's limit of 32,766 bound parameters. */
-const MEALS_PER_INSERT = 200;
-
-function convertToMealRow({ doses, ...meal }: Meal): typeof meals.$inferInsert {
+function convertToMealRow({ doses, ...meal }: Meal): typeof meals.$inferSelect {
   const [firstDose] = doses;
   if (!firstDose) throw new Error(`Meal has no dose: id=${meal.id}`);
   return {
@@ -26,14 +23,12 @@ async function insertAdditionalDoses(orm: Orm, parentMeals: readonly Meal[]): Pr
   const rows = parentMeals.flatMap((meal) =>
     meal.doses.map((dose, doseIndex) => ({ ...dose, mealId: meal.id, doseIndex })).slice(1),
   );
-  if (rows.length > 0) await orm.insert(additionalDoses).values(rows);
+  await insertRows(orm, additionalDoses, rows);
 }
 
 export async function insertMeals(orm: Orm, newMeals: readonly Meal[]): Promise<void> {
-  for (const batch of chunk(newMeals, MEALS_PER_INSERT)) {
-    await orm.insert(meals).values(batch.map(convertToMealRow));
-    await insertAdditionalDoses(orm, batch);
-  }
+  await insertRows(orm, meals, newMeals.map(convertToMealRow));
+  await insertAdditionalDoses(orm, newMeals);
 }
 
 /** Applies `changes` to the stored meal and returns the result. */

@@ -3,6 +3,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { and, gt, lte } from 'drizzle-orm';
 
 import type { Orm } from './database';
+import { insertRows } from './insertRows';
 import { topics } from './schema';
 
 const TOPIC_CACHE_TTL_MS = millisecondsInDay;
@@ -22,8 +23,6 @@ export async function replaceTopics(
   fetchedAt: number,
 ): Promise<void> {
   await orm.delete(topics);
-  if (newTopics.length === 0) return;
-  await orm
-    .insert(topics)
-    .values(newTopics.map((topic, listIndex) => ({ ...topic, listIndex, fetchedAt })));
+  const rows = newTopics.map((topic, listIndex) => ({ ...topic, listIndex, fetchedAt }));
+  await insertRows(orm, topics, rows);
 }

@@ -5,6 +5,7 @@ import type { ProgressCallback, UserData } from '@/domain/backup/backupFormat';
 import type { Meal } from '@/domain/meal';
 
 import type { Database, Orm } from './database';
+import { insertRows } from './insertRows';
 import { countMealsSince } from './mealReads';
 import { selectMeals } from './mealRows';
 import { insertMeals } from './mealWrites';
@@ -59,7 +60,7 @@ export async function replaceUserData(
   onProgress?: ProgressCallback,
 ): Promise<void> {
   await recreateTables(orm);
-  for (const enzyme of userData.enzymes) await orm.insert(enzymes).values(enzyme);
+  await insertRows(orm, enzymes, userData.enzymes);
   await updateSettings(orm, userData.settings);
 
   const batches = chunk(userData.meals, MEALS_PER_BATCH);

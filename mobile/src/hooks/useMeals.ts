@@ -5,11 +5,11 @@ import { startOfDay } from 'date-fns/startOfDay';
 import {
   findMealToRate,
   findNameSuggestions,
-  findSimilarMeals,
   isUnusualLipaseTotal,
   listFrequentMeals,
 } from '@/db/mealLookups';
 import { findMeal, listMealsBetween } from '@/db/mealReads';
+import { findSimilarMeals } from '@/db/similarMeals';
 import type { Meal } from '@/domain/meal';
 import { MAX_FREQUENT_MEALS, type SimilarMeals } from '@/domain/mealHistory';
 import { calculateMealTotals, type MealTotals } from '@/domain/mealTotals';

@@ -22,6 +22,6 @@ function renderValue(value: HtmlValue | undefined): string {
 /** A template tag that escapes every interpolated value except the results of `html` itself. */
 export function html(literals: TemplateStringsArray, ...values: HtmlValue[]): SafeHtml {
   return new SafeHtml(
-    literals.map((literal, index) => literal + renderValue(values[index])).join(''),
+    literals.reduce((markup, literal, index) => markup + literal + renderValue(values[index]), ''),
   );
 }

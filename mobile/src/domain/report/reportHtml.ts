@@ -56,7 +56,7 @@ export function renderReportHtml(input: ReportInput): string {
   const content =
     days.length === 0
       ? html`<p>${reportText.noMeals}</p>`
-      : [renderSummary(days, weightKg), renderDiary(days, input.uses24HourClock)];
+      : html`${renderSummary(days, weightKg)}${renderDiary(days, input.uses24HourClock)}`;
 
   return html`<!doctype html>
     <html lang="en">
