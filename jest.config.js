@@ -1,3 +1,6 @@
+// A zone west of UTC with daylight saving time, where code that assumes UTC fails.
+process.env.TZ = 'America/Los_Angeles';
+
 /** Packages that publish untranspiled source or ES modules only, as name prefixes. */
 const UNTRANSPILED_PACKAGES = [
   '(jest-)?react-native',

@@ -1,0 +1,2 @@
+/** Replaces the native module behind Android's date and time dialogs. */
+export default { open: jest.fn(), dismiss: jest.fn(async () => true) };
