@@ -1,6 +1,6 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { memo, type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MealSummary } from '@/components/common/MealSummary';
@@ -31,11 +31,6 @@ interface MealListProps {
 export function MealList({ header, searchText = '' }: MealListProps): ReactNode {
   const list = useMealList(searchText);
   const meals = list.data ?? [];
-  const listRef = useRef<FlashListRef<Meal>>(null);
-
-  // Brings a new meal into view when it was repeated from far down the list.
-  const firstMealId = meals[0]?.id;
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [firstMealId]);
 
   function loadNextPage(): void {
     if (list.hasNextPage && !list.isFetching) void list.fetchNextPage();
@@ -53,7 +48,8 @@ export function MealList({ header, searchText = '' }: MealListProps): ReactNode 
 
   return (
     <FlashList
-      ref={listRef}
+      // A new first meal restarts the list at the top, even if it was repeated from far down.
+      key={meals[0]?.id}
       data={meals}
       keyExtractor={(meal) => meal.id}
       renderItem={({ item, index }) => (
@@ -65,7 +61,7 @@ export function MealList({ header, searchText = '' }: MealListProps): ReactNode 
       ListFooterComponent={renderStatus()}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
-      // The default anchors the scroll position, which would hide a new first row.
+      // The default anchors the scroll position, which would hide a notice that appears above.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -33,7 +33,7 @@ Before changing a dose, clinicians look at:
 - any change in your weight
 - foods you have been avoiding
 
-The report from this app covers your meals, doses and outcomes, and counts the meals that had fat but no pills. Use a meal's notes for the rest, such as symptoms. Notes are printed beside the meal.
+The report from this app covers your meals, doses and outcomes, and counts the meals that had fat but no pills. Use a meal's notes for the rest, such as symptoms. Notes are printed beside the meal, so your clinician can see what you ate and took that day.
 
 To make the report, open **Review** and tap **Export**. If you enter your weight there, the report also shows lipase units per kg, because doses may be based on body weight.
 `;
