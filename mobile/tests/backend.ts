@@ -7,6 +7,13 @@ interface MockResponse {
   delayMs?: number;
 }
 
+/** Node's own timeout signal ignores fake timers. On a phone, Expo builds it like this. */
+function createTimeoutSignal(timeoutMs: number) {
+  const controller = new AbortController();
+  setTimeout(() => controller.abort(), timeoutMs);
+  return controller.signal;
+}
+
 /** Replaces the transport below axios, and returns the mock that receives each request. */
 export function mockBackend({ status = 200, body, delayMs = 0 }: MockResponse) {
   const adapter = jest.fn(async (config: InternalAxiosRequestConfig) => {
@@ -25,5 +32,6 @@ export function mockBackend({ status = 200, body, delayMs = 0 }: MockResponse) {
     return response;
   });
   axios.defaults.adapter = adapter;
+  jest.spyOn(AbortSignal, 'timeout').mockImplementation(createTimeoutSignal);
   return adapter;
 }

@@ -6,7 +6,7 @@ import { File, Paths } from 'expo-file-system';
 import { getCalendars, getLocales } from 'expo-localization';
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { shareAsync } from 'expo-sharing';
-import { Alert, AppState } from 'react-native';
+import { AccessibilityInfo, Alert, AppState } from 'react-native';
 
 import { NOW } from './builders';
 import { advanceTime } from './interactions';
@@ -31,9 +31,13 @@ export function resetDevice() {
   setLocale({});
 }
 
-export function setLocale({ regionCode = 'US', uses24hourClock = false }) {
+export function setLocale({
+  regionCode = 'US',
+  uses24hourClock = false,
+  timeZone = 'America/Los_Angeles',
+}) {
   jest.mocked(getLocales).mockReturnValue([{ regionCode }]);
-  jest.mocked(getCalendars).mockReturnValue([{ uses24hourClock, timeZone: 'America/Los_Angeles' }]);
+  jest.mocked(getCalendars).mockReturnValue([{ uses24hourClock, timeZone }]);
 }
 
 /** Changes what the OS reports, without notifying listeners. */
@@ -63,14 +67,24 @@ export function writeCacheFile(path: string, content: string) {
 
 /** Sets the file that the picker returns next, typed as cloud drives often type JSON. */
 export function setPickedFile(content: string) {
-  const { uri } = writeCacheFile('DocumentPicker/picked', content);
+  const file = writeCacheFile('inbox/picked', content);
   jest.mocked(getDocumentAsync).mockResolvedValueOnce({
     canceled: false,
-    assets: [{ uri, name: 'picked', mimeType: 'application/octet-stream' }],
+    assets: [{ uri: file.uri, name: 'picked', mimeType: 'application/octet-stream' }],
   });
+  return file;
 }
 
 export function getSharedFile() {
   const [uri] = jest.mocked(shareAsync).mock.lastCall!;
   return new File(uri);
+}
+
+export function listAnnouncements() {
+  const { announceForAccessibility, announceForAccessibilityWithOptions } =
+    jest.mocked(AccessibilityInfo);
+  return [
+    ...announceForAccessibility.mock.calls,
+    ...announceForAccessibilityWithOptions.mock.calls,
+  ].map(([message]) => message);
 }

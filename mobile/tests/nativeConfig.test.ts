@@ -45,6 +45,12 @@ describe('Android', () => {
     },
   );
 
+  test("dialogs have the app's accent color", () => {
+    expect(readGeneratedFile('android/app/src/main/res/values/styles.xml')).toContain(
+      '<item name="colorAccent">@color/colorPrimary</item>',
+    );
+  });
+
   test('device transfer excludes the database', () => {
     expect(readAndroidManifest()).toContain(
       'android:dataExtractionRules="@xml/data_extraction_rules"',
@@ -66,6 +72,10 @@ describe('iOS', () => {
     expect(readGeneratedFile('ios/WithMeals/Info.plist')).toMatch(
       new RegExp(`<key>${key}</key>\\s*<false/>`),
     );
+  });
+
+  test('the app adopts the scene life cycle, which iOS 27 requires', () => {
+    expect(readGeneratedFile('ios/WithMeals/Info.plist')).toContain('UIApplicationSceneManifest');
   });
 
   test('the privacy manifest declares no tracking', () => {

@@ -5,6 +5,7 @@ import { AppProviders } from '@/components/root/AppProviders';
 import { DatabaseErrorScreen } from '@/components/root/ErrorScreens';
 import { ThemedStack } from '@/components/root/ThemedStack';
 import { useEnzymes } from '@/hooks/useEnzymes';
+import { useTimeZoneReload } from '@/hooks/useTimeZoneReload';
 import { aboutText } from '@/locales/en/about';
 import { backupText } from '@/locales/en/backup';
 import { commonText } from '@/locales/en/common';
@@ -24,6 +25,7 @@ export { CrashScreen as ErrorBoundary } from '@/components/root/ErrorScreens';
 export const unstable_settings = { anchor: 'index' };
 
 function RootStack(): ReactNode {
+  useTimeZoneReload();
   const { data: enzymes, isError, refetch } = useEnzymes();
   if (isError) return <DatabaseErrorScreen retry={refetch} />;
   if (!enzymes) return null;

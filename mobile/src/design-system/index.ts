@@ -24,6 +24,6 @@ export { Touchable } from './components/Touchable';
 export { useAnnouncement } from './components/useAnnouncement';
 export { fontAssets } from './theme/fontAssets';
 export { createThemedStyles, ThemeProvider, useColors } from './theme/ThemeProvider';
-export { useIsNarrow } from './theme/useIsNarrow';
+export { useFontScale, useIsNarrow } from './theme/useFontScale';
 export { radius, spacing } from './tokens/layout';
 export { fontFamily, typography } from './tokens/typography';

@@ -24,6 +24,8 @@ function createRequestConfig(
     signal: AbortSignal.any([signal, AbortSignal.timeout(timeoutMs)]),
     // React Native stores and sends cookies by default, which could link a user's requests.
     withCredentials: false,
+    // The URL cache of iOS would keep the request, with its description, on disk.
+    headers: { 'Cache-Control': 'no-store' },
   };
 }
 

@@ -1,8 +1,9 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
-/** Android selects share targets by `mimeType`, and iOS by `UTI`. */
+import { deleteCachedFiles, prepareCachedFile } from './fileCache';
+
 const FILE_TYPES = {
   html: { mimeType: 'text/html', UTI: 'public.html' },
   json: { mimeType: 'application/json', UTI: 'public.json' },
@@ -17,22 +18,12 @@ export interface FileSharing {
   deleteCachedFiles: () => void;
 }
 
-const EXPORT_DIRECTORY_NAME = 'exports';
-/** expo-print and expo-document-picker create the second and third. */
-const CACHED_DIRECTORY_NAMES = [EXPORT_DIRECTORY_NAME, 'Print', 'DocumentPicker'];
-
 /** Half an inch, in points. iOS ignores the document's `@page` margin, and Android this option. */
 const IOS_PDF_MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };
 
-function prepareExportFile(fileName: string): File {
-  const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
-  directory.create({ idempotent: true });
-  return new File(directory, fileName);
-}
-
 export const deviceFileSharing: FileSharing = {
   async shareText(fileName, content, fileType) {
-    const file = prepareExportFile(fileName);
+    const file = prepareCachedFile(fileName);
     file.create({ overwrite: true });
     file.write(content);
     await shareAsync(file.uri, FILE_TYPES[fileType]);
@@ -40,15 +31,10 @@ export const deviceFileSharing: FileSharing = {
 
   async sharePdf(fileName, html) {
     const { uri } = await printToFileAsync({ html, margins: IOS_PDF_MARGINS });
-    const file = prepareExportFile(fileName);
+    const file = prepareCachedFile(fileName);
     await new File(uri).move(file, { overwrite: true });
     await shareAsync(file.uri, FILE_TYPES.pdf);
   },
 
-  deleteCachedFiles() {
-    for (const directoryName of CACHED_DIRECTORY_NAMES) {
-      const directory = new Directory(Paths.cache, directoryName);
-      if (directory.exists) directory.delete();
-    }
-  },
+  deleteCachedFiles,
 };

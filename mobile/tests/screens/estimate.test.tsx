@@ -28,6 +28,7 @@ describe('the request', () => {
     expect(request).toMatchObject({ data: '{"description":"Pasta"}', withCredentials: false });
     expect({ ...request.headers }).toEqual({
       Accept: 'application/json, text/plain, */*',
+      'Cache-Control': 'no-store',
       'Content-Type': 'application/json',
     });
   });

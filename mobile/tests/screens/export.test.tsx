@@ -22,7 +22,7 @@ test('the file is named after the local date, in the cache directory', async () 
   await pressElement('export-create');
 
   expect(shareAsync).toHaveBeenCalledWith(
-    expect.stringMatching(/cache\/exports\/enzyme-log-2026-03-10\.html$/),
+    expect.stringMatching(/cache\/transfers\/enzyme-log-2026-03-10\.html$/),
     { mimeType: 'text/html', UTI: 'public.html' },
   );
 });

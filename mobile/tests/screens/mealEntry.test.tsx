@@ -1,9 +1,10 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
-import { AccessibilityInfo, Alert } from 'react-native';
+import { Alert } from 'react-native';
 
 import * as mealListHooks from '@/hooks/useMealList';
 import { buildMeal, buildMeals, NOW } from '@tests/builders';
+import { listAnnouncements } from '@tests/device';
 import {
   advanceTime,
   fillFields,
@@ -75,7 +76,7 @@ describe('fields', () => {
 
     await pressElement('meal-save');
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('A name is required');
+    expect(listAnnouncements()).toContain('A name is required');
   });
 
   test('the ratio is a dash without fat', async () => {

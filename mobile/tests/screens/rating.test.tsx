@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 
 import { buildMeal, DAY_MS, HOUR_MS, MINUTE_MS, NOW } from '@tests/builders';
-import { resumeApp } from '@tests/device';
+import { listAnnouncements, resumeApp } from '@tests/device';
 import { advanceTime, pressButton, pressElement } from '@tests/interactions';
 import { renderApp } from '@tests/renderApp';
 
@@ -58,7 +57,7 @@ test('the toast is announced', async () => {
 
   await pressButton('Worked');
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Worked: Breakfast');
+  expect(listAnnouncements()).toContain('Worked: Breakfast');
 });
 
 test('a failed rating keeps the question beside an error', async () => {

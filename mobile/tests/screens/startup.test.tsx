@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { reloadAppAsync } from 'expo';
 import { getCalendars } from 'expo-localization';
 
 import { buildMeal } from '@tests/builders';
-import { setLocale, writeCacheFile } from '@tests/device';
-import { pressButton } from '@tests/interactions';
+import { resumeApp, setLocale, writeCacheFile } from '@tests/device';
+import { pressButton, pressElement } from '@tests/interactions';
 import { launchApp, renderApp } from '@tests/renderApp';
 import { createTestDatabase } from '@tests/testDatabase';
 
@@ -52,13 +53,21 @@ test('an unknown link on the first run leads to setup', async () => {
   expect(screen.getByTestId('enzyme-save')).toBeVisible();
 });
 
-test.each(['exports', 'Print', 'DocumentPicker'])(
-  'a launch deletes cached files in %s',
-  async (directory) => {
-    const file = writeCacheFile(`${directory}/earlier`, 'Pizza');
+test.each(['transfers', 'Print'])('a launch deletes cached files in %s', async (directory) => {
+  const file = writeCacheFile(`${directory}/earlier`, 'Pizza');
 
-    await renderApp();
+  await renderApp();
 
-    expect(file.exists).toBe(false);
-  },
-);
+  expect(file.exists).toBe(false);
+});
+
+test('a new time zone reloads the app, but not over an open meal form', async () => {
+  await renderApp({ url: '/meals/new' });
+
+  setLocale({ timeZone: 'Europe/Berlin' });
+  await resumeApp();
+  expect(reloadAppAsync).not.toHaveBeenCalled();
+
+  await pressElement('meal-cancel');
+  expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+});

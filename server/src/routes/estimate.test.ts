@@ -16,6 +16,12 @@ describe('POST /v1/estimate', () => {
     expect(response.json()).toEqual({ fatG: 20, proteinG: 15, carbsG: 40, confidence: 'medium' });
   });
 
+  test('forbids caching', async () => {
+    const response = await postEstimate(createTestServer().server);
+
+    expect(response.headers['cache-control']).toBe('no-store');
+  });
+
   test('passes the trimmed description to the provider', async () => {
     const { server, estimateMeal } = createTestServer();
 

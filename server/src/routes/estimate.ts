@@ -50,6 +50,8 @@ export async function registerEstimateRoute(
       description,
       createDisconnectSignal(reply),
     );
+    // A phone's URL cache would store the description with the response.
+    reply.header('cache-control', 'no-store');
     return estimateResponseSchema.parse(estimate);
   });
 }

@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
+import { useNavigationState, usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
 
 import type { Backup } from '@/domain/backup/backupFormat';
 import type { BackupProblem } from '@/domain/backup/backupProblem';
 import { type BackupReadResult, readBackup } from '@/domain/backup/readBackup';
 import { type AsyncAction, useAsyncAction } from '@/hooks/useAsyncAction';
-import { useActiveEnzyme } from '@/hooks/useEnzymes';
 import { useProgress } from '@/hooks/useProgress';
 import { useUserDataWrites } from '@/hooks/useUserData';
 import { backupText } from '@/locales/en/backup';
@@ -36,10 +35,10 @@ export function useRestoreFlow(currentContents: string | null): RestoreFlow {
   usePreventRemove(phase === 'restoring', () => undefined);
 
   // On the first run, the Home route exists only once the restored enzymes have been rendered.
-  const hasActiveEnzyme = useActiveEnzyme() !== undefined;
+  const hasHomeRoute = useNavigationState((state) => state.routeNames.includes('index'));
   useEffect(() => {
-    if (isRestored && hasActiveEnzyme) router.dismissTo('/');
-  }, [isRestored, hasActiveEnzyme]);
+    if (isRestored && hasHomeRoute) router.dismissTo('/');
+  }, [isRestored, hasHomeRoute]);
 
   async function runPhase<Result>(
     name: RestoreFlow['phase'],

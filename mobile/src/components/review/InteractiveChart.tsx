@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Caption, EmptyState, spacing } from '@/design-system';
+import { Caption, EmptyState, spacing, useFontScale } from '@/design-system';
 import { calculateChartLayout, findNearestPoint } from '@/domain/chartLayout';
 import type { Meal } from '@/domain/meal';
 import { reviewText } from '@/locales/en/review';
@@ -18,9 +18,8 @@ const HORIZONTAL_PADDING = 4 * spacing.lg;
 const TAP_RADIUS = 24;
 
 export function InteractiveChart({ meals }: { meals: Meal[] }): ReactNode {
-  const dimensions = useWindowDimensions();
-  const width = dimensions.width - HORIZONTAL_PADDING;
-  const scale = Math.min(dimensions.fontScale, MAX_FONT_SCALE);
+  const width = useWindowDimensions().width - HORIZONTAL_PADDING;
+  const scale = useFontScale(MAX_FONT_SCALE);
   const layout = useMemo(
     () =>
       calculateChartLayout(meals, {

@@ -1,9 +1,17 @@
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { OutcomeBadge } from '@/components/common/OutcomeBadge';
-import { Caption, ListCardSegment, spacing, SplitRow, Text, Touchable } from '@/design-system';
+import {
+  Caption,
+  ListCardSegment,
+  spacing,
+  SplitRow,
+  Text,
+  Touchable,
+  useFontScale,
+} from '@/design-system';
 import { calculateLipasePerGFat, calculateTotalLipase } from '@/domain/dose';
 import { formatDose, formatUnits } from '@/domain/doseFormatting';
 import type { Meal } from '@/domain/meal';
@@ -25,14 +33,14 @@ function TableCells({
   numbers: string[];
   isHeader?: boolean;
 }): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const color = isHeader ? 'secondaryText' : 'text';
   return (
     <SplitRow align="baseline" justify="flex-end" style={isHeader && styles.row}>
       <Text
         variant={isHeader ? 'label' : 'strong'}
         color={color}
-        style={{ flexGrow: 1, flexBasis: NAME_WIDTH * fontScale }}
+        style={{ flexGrow: 1, flexShrink: 0, flexBasis: NAME_WIDTH * fontScale }}
       >
         {name}
       </Text>
@@ -42,7 +50,7 @@ function TableCells({
             key={index}
             variant={isHeader ? 'label' : 'caption'}
             color={color}
-            style={{ minWidth: width * fontScale, textAlign: 'right' }}
+            style={{ minWidth: Math.ceil(width * fontScale), textAlign: 'right' }}
           >
             {numbers[index]}
           </Text>

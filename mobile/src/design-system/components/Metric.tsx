@@ -13,7 +13,11 @@ interface MetricProps {
 /** The main numeral of a screen. */
 export function Metric({ label, value, unit, testID }: MetricProps): ReactNode {
   return (
-    <Column accessible aria-label={`${label}: ${value} ${unit}`} style={{ flexShrink: 1 }}>
+    <Column
+      accessible
+      aria-label={`${label}: ${value} ${unit}`}
+      style={{ flexGrow: 1, flexShrink: 1 }}
+    >
       <Caption>{label}</Caption>
       <SplitRow align="baseline" justify="flex-start">
         <Text variant="numeral" testID={testID}>

@@ -10,6 +10,9 @@ import { useColors } from '../theme/ThemeProvider';
 import { spacing } from '../tokens/layout';
 import { typography } from '../tokens/typography';
 
+/** What one line of a native picker shows on a narrow phone. It truncates beyond its lines. */
+const CHARACTERS_PER_LINE = 26;
+
 interface SelectProps<Value extends string> {
   /** The accessible name. It is not displayed. */
   label: string;
@@ -40,6 +43,7 @@ export function Select<Value extends string>({
   const usesWheel = Platform.OS === 'ios';
   const isInline = variant === 'inline';
   const selectedLabel = options.find((option) => option.value === value)?.label;
+  const longestLabelLength = Math.max(...options.map((option) => option.label.length));
 
   function openPicker(): void {
     Keyboard.dismiss();
@@ -52,6 +56,7 @@ export function Select<Value extends string>({
       ref={pickerRef}
       accessibilityLabel={label}
       prompt={label}
+      numberOfLines={Math.ceil(longestLabelLength / CHARACTERS_PER_LINE)}
       selectedValue={value}
       onValueChange={(selectedValue) => {
         if (selectedValue !== value) onChange(selectedValue);

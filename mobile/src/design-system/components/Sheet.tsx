@@ -47,15 +47,15 @@ export function Sheet({ children, onDismiss }: SheetProps): ReactNode {
     .onUpdate(({ translationY }) => {
       if (!isScrollGesture.get()) dragOffset.set(Math.max(0, translationY));
     })
-    .onEnd(({ translationY, velocityY }) => {
+    .onEnd(({ translationY, velocityY }, isCompleted) => {
       const isSwipe = translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY;
-      if (isSwipe && !isScrollGesture.get()) scheduleOnRN(onDismiss);
+      if (isCompleted && isSwipe && !isScrollGesture.get()) scheduleOnRN(onDismiss);
       else dragOffset.set(withTiming(0));
     });
 
   return (
     <View
-      aria-modal
+      accessibilityViewIsModal
       onAccessibilityEscape={onDismiss}
       style={[styles.scrim, { paddingTop: insets.top + spacing.xl }]}
     >

@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { TextInput, useWindowDimensions } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 
 import { parseInteger } from '@/utils/numberParsing';
 
@@ -8,6 +8,7 @@ import { IconButton } from './IconButton';
 import { Column, Row, SplitRow } from './Layout';
 import { Text } from './Text';
 import { createThemedStyles, useColors } from '../theme/ThemeProvider';
+import { useFontScale } from '../theme/useFontScale';
 import { MIN_TOUCH_SIZE } from '../tokens/layout';
 import { getMaxFontScale, typography } from '../tokens/typography';
 
@@ -40,7 +41,7 @@ export function Stepper({
   const styles = useStyles();
   const colors = useColors();
   const maxFontScale = getMaxFontScale('numeral');
-  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScale);
+  const fontScale = useFontScale(maxFontScale);
   const parseResult = parseInteger(value);
   const count = 'value' in parseResult ? parseResult.value : null;
 
@@ -58,7 +59,8 @@ export function Stepper({
             aria-label={labels.value}
             accessibilityHint={error}
             inputMode="numeric"
-            selectTextOnFocus
+            // On Android, the selection can be applied late and replace a typed first digit.
+            selectTextOnFocus={Platform.OS === 'ios'}
             maxFontSizeMultiplier={maxFontScale}
             cursorColor={colors.action}
             value={value}
