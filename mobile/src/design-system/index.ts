@@ -26,4 +26,4 @@ export { fontAssets } from './theme/fontAssets';
 export { createThemedStyles, ThemeProvider, useColors } from './theme/ThemeProvider';
 export { useFontScale, useIsNarrow } from './theme/useFontScale';
 export { radius, spacing } from './tokens/layout';
-export { fontFamily, typography } from './tokens/typography';
+export { fontFamily, MAX_BAR_FONT_SCALE, typography } from './tokens/typography';

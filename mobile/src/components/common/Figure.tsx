@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Caption, Column, Row, Text } from '@/design-system';
+import { Caption, Column, MAX_BAR_FONT_SCALE, Row, Text } from '@/design-system';
 
 interface FigureProps {
   value: string;
@@ -15,7 +15,7 @@ export function Figure({ value, label, marker, testID }: FigureProps): ReactNode
     <Column accessible aria-label={`${value} ${label}`}>
       <Row gap="xs">
         {marker}
-        <Text variant="smallNumeral" testID={testID}>
+        <Text variant="smallNumeral" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} testID={testID}>
           {value}
         </Text>
       </Row>

@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
   container: { gap: spacing.xs, paddingVertical: spacing.md },
   // The badge moves to its own line when it would leave the name less than this basis. Yoga
   // ignores the basis of a lone flexible child that can also shrink.
-  name: { flexGrow: 1, flexShrink: 0, flexBasis: 120 },
+  name: { flexGrow: 1, flexShrink: 0, flexBasis: 120, minWidth: 0 },
 });

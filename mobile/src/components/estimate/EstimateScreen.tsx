@@ -108,13 +108,13 @@ export function EstimateScreen(): ReactNode {
           )}
         </Caption>
       </Column>
-      <Notice message={estimateText.privacyNote} />
       {estimate && (
         <FormProvider {...nutrientForm}>
           <EstimateCard estimate={estimate} />
           <Button variant="secondary" label={estimateText.requestAgain} {...requestButtonProps} />
         </FormProvider>
       )}
+      <Notice message={estimateText.privacyNote} />
     </Screen>
   );
 }

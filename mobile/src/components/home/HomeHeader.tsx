@@ -2,7 +2,16 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Caption, Heading, Icon, Row, spacing, SplitRow, Touchable } from '@/design-system';
+import {
+  Caption,
+  Heading,
+  Icon,
+  MAX_BAR_FONT_SCALE,
+  Row,
+  spacing,
+  SplitRow,
+  Touchable,
+} from '@/design-system';
 import { commonText } from '@/locales/en/common';
 import { educationText } from '@/locales/en/education';
 import { reviewText } from '@/locales/en/review';
@@ -14,13 +23,10 @@ const DESTINATIONS = [
   { route: 'settings', icon: 'settings', label: settingsText.title },
 ] as const;
 
-/** Like the system's navigation bars, this one grows less than content, which needs the room. */
-const MAX_FONT_SCALE = 1.3;
-
 export function HomeHeader(): ReactNode {
   return (
     <SplitRow style={styles.header}>
-      <Heading variant="heading" color="action" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <Heading variant="heading" color="action" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {commonText.appName}
       </Heading>
       <Row>
@@ -33,7 +39,7 @@ export function HomeHeader(): ReactNode {
             testID={`home-${route}`}
           >
             <Icon name={icon} />
-            <Caption maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.label}>
+            <Caption maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.label}>
               {label}
             </Caption>
           </Touchable>

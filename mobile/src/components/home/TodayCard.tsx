@@ -78,6 +78,6 @@ export function TodayCard(): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingBottom: spacing.xs },
-  amounts: { alignItems: 'flex-end' },
+  amounts: { alignItems: 'flex-end', marginLeft: 'auto' },
   enzyme: { paddingVertical: spacing.sm },
 });

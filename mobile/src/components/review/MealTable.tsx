@@ -40,7 +40,7 @@ function TableCells({
       <Text
         variant={isHeader ? 'label' : 'strong'}
         color={color}
-        style={{ flexGrow: 1, flexShrink: 0, flexBasis: NAME_WIDTH * fontScale }}
+        style={[styles.name, { flexBasis: NAME_WIDTH * fontScale }]}
       >
         {name}
       </Text>
@@ -118,4 +118,7 @@ export const MealTableRow = memo(function MealTableRow({ meal }: { meal: Meal })
   );
 });
 
-const styles = StyleSheet.create({ row: { gap: spacing.xs, paddingVertical: spacing.md } });
+const styles = StyleSheet.create({
+  name: { flexGrow: 1, flexShrink: 0, minWidth: 0 },
+  row: { gap: spacing.xs, paddingVertical: spacing.md },
+});

@@ -1,16 +1,14 @@
 import { memo, type ReactNode } from 'react';
 
-import { Figure } from '@/components/common/Figure';
-import { Caption, Card, Divider, Row } from '@/design-system';
-import { type Meal, OUTCOMES } from '@/domain/meal';
+import { Caption, Card, Divider } from '@/design-system';
+import type { Meal } from '@/domain/meal';
 import { summarizeByProduct } from '@/domain/productStatistics';
 import { summarizeBySize, summarizeOutcomes } from '@/domain/statistics';
-import { commonText, outcomeText } from '@/locales/en/common';
-import { formatInteger } from '@/utils/numberFormatting';
+import { commonText } from '@/locales/en/common';
 
 import { InteractiveChart } from './InteractiveChart';
 import { MedianCard } from './MedianCard';
-import { OutcomeMarker } from './OutcomeMarker';
+import { OutcomeCounts } from './OutcomeCounts';
 import { ProductCard } from './ProductCard';
 
 export const ReviewSummary = memo(function ReviewSummary({ meals }: { meals: Meal[] }): ReactNode {
@@ -20,16 +18,7 @@ export const ReviewSummary = memo(function ReviewSummary({ meals }: { meals: Mea
       <Card>
         <InteractiveChart meals={meals} />
         <Divider />
-        <Row wraps justify="space-between">
-          {OUTCOMES.map((outcome) => (
-            <Figure
-              key={outcome}
-              marker={outcome !== 'unrated' && <OutcomeMarker outcome={outcome} />}
-              value={formatInteger(overall.outcomeCounts[outcome])}
-              label={outcomeText[outcome]}
-            />
-          ))}
-        </Row>
+        <OutcomeCounts counts={overall.outcomeCounts} />
       </Card>
       <MedianCard overall={overall} sizes={summarizeBySize(meals)} />
       <Caption>{commonText.disclaimer}</Caption>

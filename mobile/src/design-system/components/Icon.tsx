@@ -2,6 +2,7 @@ import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import type { ReactNode } from 'react';
 
 import { useColors } from '../theme/ThemeProvider';
+import { MAX_BAR_FONT_SCALE } from '../tokens/typography';
 
 const GLYPH_NAMES = {
   add: 'add',
@@ -52,6 +53,8 @@ export function Icon({ name, size = 24, color }: IconProps): ReactNode {
       name={GLYPH_NAMES[name]}
       size={size}
       color={color ?? colors.secondaryText}
+      allowFontScaling
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       aria-hidden
     />
   );

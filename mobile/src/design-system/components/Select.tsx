@@ -11,7 +11,7 @@ import { spacing } from '../tokens/layout';
 import { typography } from '../tokens/typography';
 
 /** What one line of a native picker shows on a narrow phone. It truncates beyond its lines. */
-const CHARACTERS_PER_LINE = 26;
+const CHARACTERS_PER_LINE = Platform.select({ ios: 24, android: 28 });
 
 interface SelectProps<Value extends string> {
   /** The accessible name. It is not displayed. */
@@ -56,7 +56,7 @@ export function Select<Value extends string>({
       ref={pickerRef}
       accessibilityLabel={label}
       prompt={label}
-      numberOfLines={Math.ceil(longestLabelLength / CHARACTERS_PER_LINE)}
+      numberOfLines={CHARACTERS_PER_LINE && Math.ceil(longestLabelLength / CHARACTERS_PER_LINE)}
       selectedValue={value}
       onValueChange={(selectedValue) => {
         if (selectedValue !== value) onChange(selectedValue);

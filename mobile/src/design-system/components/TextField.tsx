@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: MIN_TOUCH_SIZE,
     paddingLeft: spacing.md,
-    paddingRight: spacing.xs,
+    paddingRight: 0,
     paddingVertical: spacing.sm,
     fontFamily: typography.largeBody.fontFamily,
     fontSize: typography.largeBody.fontSize,

@@ -7,7 +7,7 @@ export const useFieldStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: MIN_TOUCH_SIZE,
-    paddingRight: spacing.md,
+    paddingRight: spacing.sm,
     borderWidth: 1,
     borderRadius: radius.input,
     borderColor: colors.outline,

@@ -20,7 +20,7 @@ export const reviewText = {
   empty: 'Log and rate meals to see your ratios.',
   lipaseAxis: 'Lipase units',
   fatAxis: 'Fat (g)',
-  chartHint: 'Tap a point to see its meals. Overlaps are stacked.',
+  chartHint: 'Tap a point to see its meals.',
   clearSelection: 'Clear the selected point',
   showMore: 'Show more',
   median: 'Median of meals that worked',
