@@ -60,7 +60,7 @@ export const userDataArbitrary: fc.Arbitrary<UserData> = fc.record({
   settings: fc.record({
     activeEnzymeId: fc.constant('active'),
     onboarded: fc.constant(true),
-    lastBackupAt: instant,
+    lastBackupAt: fc.integer({ min: 1e12, max: 4e12 }),
     backupNoticeDismissedAt: fc.option(instant),
   }),
   enzymes: fc.tuple(...enzymes),

@@ -105,7 +105,8 @@ export const backupSignatureSchema = z.object({
 /** Leaves the meals unchecked, so that the reader can check them in batches and report progress. */
 export const backupEnvelopeSchema = z.object({
   version: z.literal(BACKUP_VERSION),
-  createdAt: instantSchema,
+  // The lower bound rejects a file with times in seconds, which would all read as January 1970.
+  createdAt: instantSchema.min(Date.parse('2000-01-01')),
   settings: z.object({
     activeEnzymeId: idSchema,
     onboarded: z.boolean(),

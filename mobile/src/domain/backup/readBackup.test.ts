@@ -49,6 +49,7 @@ test.each([
 
 test.each([
   ['version', 2, 'is from a newer version of WithMeals'],
+  ['createdAt', NOW / 1_000, 'out of range (time created)'],
   ['meals', undefined, 'is missing a value (meals)'],
   ['meals[1].fatG', 500.1, 'out of range (meal 2, fat)'],
   ['meals[1].fatG', 12.55, "isn't valid (meal 2, fat)"],
