@@ -25,13 +25,19 @@ function renderCells(cells: Record<DiaryColumn, HtmlValue>): SafeHtml[] {
   return DIARY_COLUMNS.map((column) => html`<td class="${column}">${cells[column]}</td>`);
 }
 
+function renderNotesRow(notes: string): SafeHtml {
+  return html`<tr>
+    <td></td>
+    <td class="notes" colspan="${DIARY_COLUMNS.length - 1}">${notes}</td>
+  </tr>`;
+}
+
 function renderMealRow(meal: Meal, uses24HourClock: boolean): SafeHtml {
   const cells = renderCells({
     time: formatTime(meal.eatenAt, uses24HourClock),
     meal: [
       meal.name,
       meal.estimateSource === 'ai_confirmed' && html`<small>${reportText.aiEstimate}</small>`,
-      meal.notes !== null && html`<small>${meal.notes}</small>`,
     ],
     fat: formatDecimal(meal.fatG),
     protein: formatDecimal(meal.proteinG),
@@ -41,11 +47,15 @@ function renderMealRow(meal: Meal, uses24HourClock: boolean): SafeHtml {
     ratio: formatUnits(calculateLipasePerGFat(meal)),
     outcome: outcomeText[meal.outcome],
   });
-  return html`<tr
-    class="${clsx({ failure: meal.outcome === 'didnt_work', unrated: meal.outcome === 'unrated' })}"
-  >
-    ${cells}
-  </tr>`;
+  const classNames = clsx({
+    failure: meal.outcome === 'didnt_work',
+    unrated: meal.outcome === 'unrated',
+    annotated: meal.notes !== null,
+  });
+  return html`<tr class="${classNames}">
+      ${cells}
+    </tr>
+    ${meal.notes !== null && renderNotesRow(meal.notes)}`;
 }
 
 function renderTotalsRow({ fatG, proteinG, pills, lipaseUnits }: MealTotals): SafeHtml {

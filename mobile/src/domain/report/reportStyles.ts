@@ -12,8 +12,8 @@ export const reportStyles = html`<style>
   h2 { margin: 0.9em 0 0.3em; font-size: 1.2em; color: ${colors.action}; break-after: avoid; }
   p { margin: 0.2em 0; }
   .patient { font-size: 1.15em; font-weight: 600; }
-  .patient, .meal, .dose, tbody th { overflow-wrap: anywhere; }
-  .note, small, thead, .unrated .outcome { color: ${colors.secondaryText}; }
+  .patient, .meal, .dose, .notes, tbody th { overflow-wrap: anywhere; }
+  .note, .notes, small, thead, .unrated .outcome { color: ${colors.secondaryText}; }
   .note, small, thead { font-size: 0.9em; }
   small { display: block; font-weight: 400; }
 
@@ -26,7 +26,7 @@ export const reportStyles = html`<style>
 
   .summary tr > :not(:first-child) { text-align: right; }
   .columns { display: grid; grid-template-columns: 1fr 1fr; align-items: start; column-gap: 2em; }
-  .counts { display: flex; flex-wrap: wrap; gap: 0.3em 1.2em; margin: 0 0 0.5em; padding: 0; list-style: none; }
+  .counts { display: flex; flex-wrap: wrap; gap: 0.3em 1em; margin: 0 0 0.5em; padding: 0; list-style: none; }
   .counts strong { display: block; font-size: 1.6em; line-height: 1.2; }
   .chart { display: block; width: 100%; max-width: 38rem; margin: 0 auto; }
   .chart text { fill: ${colors.secondaryText}; }
@@ -35,9 +35,11 @@ export const reportStyles = html`<style>
   path.unsure { fill: ${colors.status.caution.marker}; }
   path.didnt_work { fill: ${colors.status.negative.marker}; }
 
-  .diary table { table-layout: fixed; break-inside: avoid; }
+  .diary table { break-inside: avoid; }
   .diary caption { padding: 0 0.4em; font-weight: 700; text-align: left; }
-  .meal, .dose { white-space: pre-wrap; }
+  .dose, .notes { white-space: pre-wrap; }
+  .notes { padding-top: 0; font-style: italic; }
+  .annotated { border: 0; }
   .fat, .protein, .carbs, .lipase, .ratio { text-align: right; }
   .dose, .outcome { padding-left: 1em; }
   th.time { width: 8.5%; }
