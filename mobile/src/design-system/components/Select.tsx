@@ -10,8 +10,18 @@ import { useColors } from '../theme/ThemeProvider';
 import { spacing } from '../tokens/layout';
 import { typography } from '../tokens/typography';
 
-/** What one line of a native picker shows on a narrow phone. It truncates beyond its lines. */
-const CHARACTERS_PER_LINE = Platform.select({ ios: 24, android: 28 });
+/** Characters per line on a narrow phone. */
+const WHEEL_LINE_LENGTH = 24;
+const DIALOG_LINE_LENGTH = 28;
+
+/** A native picker truncates a label that needs more than its `numberOfLines`. */
+function getLineProps(labels: string[]): { numberOfLines: number } | undefined {
+  const maxLength = Math.max(...labels.map((label) => label.length));
+  return Platform.select({
+    ios: { numberOfLines: Math.ceil(maxLength / WHEEL_LINE_LENGTH) },
+    android: { numberOfLines: Math.ceil(maxLength / DIALOG_LINE_LENGTH) },
+  });
+}
 
 interface SelectProps<Value extends string> {
   /** The accessible name. It is not displayed. */
@@ -43,7 +53,6 @@ export function Select<Value extends string>({
   const usesWheel = Platform.OS === 'ios';
   const isInline = variant === 'inline';
   const selectedLabel = options.find((option) => option.value === value)?.label;
-  const longestLabelLength = Math.max(...options.map((option) => option.label.length));
 
   function openPicker(): void {
     Keyboard.dismiss();
@@ -56,7 +65,7 @@ export function Select<Value extends string>({
       ref={pickerRef}
       accessibilityLabel={label}
       prompt={label}
-      numberOfLines={CHARACTERS_PER_LINE && Math.ceil(longestLabelLength / CHARACTERS_PER_LINE)}
+      {...getLineProps(options.map((option) => option.label))}
       selectedValue={value}
       onValueChange={(selectedValue) => {
         if (selectedValue !== value) onChange(selectedValue);
