@@ -23,6 +23,12 @@
       textarea {
         outline: none;
       }
+      /* A phone keeps a covered screen laid out. Without layout, its list would measure each row
+         as 0 pt high and render all of them. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
