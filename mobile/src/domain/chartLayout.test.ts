@@ -1,6 +1,6 @@
 import { buildMeal, buildWorkedMeal } from '@tests/builders';
 
-import { calculateChartLayout, calculateTicks, findNearestPoint } from './chartLayout';
+import { calculateChartLayout, calculateTicks } from './chartLayout';
 
 const SIZE = { width: 326, height: 232, fontSize: 12 };
 
@@ -33,20 +33,5 @@ describe('calculateChartLayout', () => {
     ['a meal without fat', buildWorkedMeal(0, 24_000)],
   ])('leaves out %s', (_name, meal) => {
     expect(calculateChartLayout([meal], SIZE).points).toEqual([]);
-  });
-});
-
-describe('findNearestPoint', () => {
-  const points = [
-    { x: 100, y: 100, meals: [] },
-    { x: 110, y: 100, meals: [] },
-  ];
-
-  test('returns the nearer of two points in range', () => {
-    expect(findNearestPoint(points, { x: 107, y: 100 }, 24)).toBe(points[1]);
-  });
-
-  test('returns null beyond maxDistance', () => {
-    expect(findNearestPoint(points, { x: 135, y: 100 }, 24)).toBeNull();
   });
 });

@@ -114,16 +114,3 @@ export function calculateChartLayout(
     points: mealsByPixel.map(([, group]) => ({ ...locateMeal(group[0]), meals: group })),
   };
 }
-
-export function findNearestPoint(
-  points: readonly ChartPoint[],
-  position: Position,
-  maxDistance: number,
-): ChartPoint | null {
-  const measureDistance = ({ x, y }: Position): number =>
-    Math.hypot(x - position.x, y - position.y);
-  const [nearestPoint] = points
-    .filter((point) => measureDistance(point) <= maxDistance)
-    .sort((first, second) => measureDistance(first) - measureDistance(second));
-  return nearestPoint ?? null;
-}

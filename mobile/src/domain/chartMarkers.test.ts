@@ -1,6 +1,6 @@
 import { buildMeal } from '@tests/builders';
 
-import { buildLegendPath, buildMarkerPaths } from './chartMarkers';
+import { buildLegendPath, buildMarkerPaths, findNearestPoint } from './chartMarkers';
 import { RATED_OUTCOMES, type RatedOutcome } from './meal';
 
 function buildPoint(x: number, ...outcomes: RatedOutcome[]) {
@@ -22,21 +22,26 @@ test('separate markers stay at their points', () => {
   ]);
 });
 
-test('three outcomes at one point are stacked', () => {
+test('three outcomes at one point stand side by side', () => {
   expect(listMarkerCenters(buildPoint(50, ...RATED_OUTCOMES))).toEqual([
-    '50 90',
+    '40 100',
     '50 100',
-    '50 110',
-  ]);
-});
-
-test('different outcomes at nearly the same point are stacked', () => {
-  expect(listMarkerCenters(buildPoint(51, 'worked'), buildPoint(53, 'didnt_work'))).toEqual([
-    '51 95',
-    '53 105',
+    '60 100',
   ]);
 });
 
 test('failures are drawn last', () => {
   expect(buildMarkerPaths([]).at(-1)?.outcome).toBe('didnt_work');
+});
+
+describe('findNearestPoint', () => {
+  const points = [buildPoint(100, ...RATED_OUTCOMES), buildPoint(116, 'worked')];
+
+  test('measures the distance to where a marker is drawn', () => {
+    expect(findNearestPoint(points, { x: 110, y: 100 }, 24)).toBe(points[0]);
+  });
+
+  test('returns null beyond maxDistance', () => {
+    expect(findNearestPoint(points, { x: 141, y: 100 }, 24)).toBeNull();
+  });
 });

@@ -4,8 +4,12 @@ import { RATED_OUTCOMES, type RatedOutcome } from './meal';
 /** The side of the square that contains a marker. */
 export const MARKER_SIZE = 12;
 export const MARKER_HALO_WIDTH = 2;
-const STACK_SPACING = 10;
-const CELL_SIZE = 4;
+const MARKER_SPACING = 10;
+
+interface Marker extends Position {
+  outcome: RatedOutcome;
+  point: ChartPoint;
+}
 
 /** A circle, a triangle and a cross, as closed SVG subpaths relative to their center. */
 const MARKER_SHAPES: Record<RatedOutcome, string> = {
@@ -23,39 +27,46 @@ export function buildLegendPath(outcome: RatedOutcome): string {
   return buildMarkerPath(outcome, { x: MARKER_SIZE / 2, y: MARKER_SIZE / 2 });
 }
 
-function getCellKey(x: number, y: number): string {
-  return `${Math.floor(x / CELL_SIZE)},${Math.floor(y / CELL_SIZE)}`;
-}
-
-/** Returns the keys of the grid cells that the markers at `positions` cover. */
-function findCoveredCells(positions: readonly Position[]): Set<string> {
-  const offsets = [-CELL_SIZE, 0, CELL_SIZE];
-  return new Set(
-    positions.flatMap(({ x, y }) =>
-      offsets.flatMap((xOffset) => offsets.map((yOffset) => getCellKey(x + xOffset, y + yOffset))),
-    ),
-  );
+/** Outcomes that share a point stand side by side, so that each keeps its exact lipase position. */
+function placeMarkers(points: readonly ChartPoint[]): Marker[] {
+  return points.flatMap((point) => {
+    const outcomes = RATED_OUTCOMES.filter((outcome) =>
+      point.meals.some((meal) => meal.outcome === outcome),
+    );
+    return outcomes.map((outcome, index) => {
+      const xOffset = (index - (outcomes.length - 1) / 2) * MARKER_SPACING;
+      return { outcome, point, x: point.x + xOffset, y: point.y };
+    });
+  });
 }
 
 /**
  * Returns one SVG path for each outcome, so the node count does not depend on the meal count.
- * Where markers of different outcomes would cover each other, they are stacked vertically.
- * Failures are last, which draws them on top.
+ * Failures are last, which draws them on top where neighboring points overlap.
  */
 export function buildMarkerPaths(
   points: readonly ChartPoint[],
 ): { outcome: RatedOutcome; path: string }[] {
-  const allSeries = RATED_OUTCOMES.map((outcome) => {
-    const positions = points.filter(({ meals }) => meals.some((meal) => meal.outcome === outcome));
-    return { outcome, positions, coveredCells: findCoveredCells(positions) };
-  });
+  const markers = placeMarkers(points);
+  return RATED_OUTCOMES.map((outcome) => ({
+    outcome,
+    path: markers
+      .filter((marker) => marker.outcome === outcome)
+      .map((marker) => buildMarkerPath(outcome, marker))
+      .join(''),
+  }));
+}
 
-  return allSeries.map((series) => {
-    const markers = series.positions.map(({ x, y }) => {
-      const stack = allSeries.filter(({ coveredCells }) => coveredCells.has(getCellKey(x, y)));
-      const yOffset = (stack.indexOf(series) - (stack.length - 1) / 2) * STACK_SPACING;
-      return buildMarkerPath(series.outcome, { x, y: y + yOffset });
-    });
-    return { outcome: series.outcome, path: markers.join('') };
-  });
+/** Returns the point of the marker that is nearest to `position`, within `maxDistance`. */
+export function findNearestPoint(
+  points: readonly ChartPoint[],
+  position: Position,
+  maxDistance: number,
+): ChartPoint | null {
+  const measureDistance = ({ x, y }: Position): number =>
+    Math.hypot(x - position.x, y - position.y);
+  const [nearestMarker] = placeMarkers(points)
+    .filter((marker) => measureDistance(marker) <= maxDistance)
+    .sort((first, second) => measureDistance(first) - measureDistance(second));
+  return nearestMarker?.point ?? null;
 }

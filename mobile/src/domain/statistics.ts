@@ -2,7 +2,7 @@ import { calculateLipasePerGFat } from './dose';
 import type { Meal, Outcome } from './meal';
 import { calculateMedian } from './median';
 
-export const MEAL_SIZES = ['small', 'medium', 'large'] as const;
+const MEAL_SIZES = ['small', 'medium', 'large'] as const;
 export type MealSize = (typeof MEAL_SIZES)[number];
 
 /** The least fat of a meal of each size. */

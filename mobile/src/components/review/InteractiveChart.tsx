@@ -2,7 +2,8 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Caption, EmptyState, spacing, useFontScale } from '@/design-system';
-import { calculateChartLayout, findNearestPoint } from '@/domain/chartLayout';
+import { calculateChartLayout } from '@/domain/chartLayout';
+import { findNearestPoint } from '@/domain/chartMarkers';
 import type { Meal } from '@/domain/meal';
 import { reviewText } from '@/locales/en/review';
 

@@ -20,7 +20,7 @@ import {
 } from '../meal';
 import type { Settings } from '../settings';
 
-export const BACKUP_FORMAT = 'withmeals-backup';
+const BACKUP_FORMAT = 'withmeals-backup';
 export const BACKUP_VERSION = 1;
 export const MAX_BACKUP_MEGABYTES = 100;
 

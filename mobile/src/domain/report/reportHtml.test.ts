@@ -87,7 +87,7 @@ test('a diary row has every entered field', () => {
   });
 
   expect(renderReportText({ mealsNewestFirst: [meal] })).toContain(
-    '17:30 Salmon and rice Bloated 30 20 55.5 2 × Creon 24,000 1 × Zenpep 10,000 58,000 1,933 Unsure',
+    '17:30 Salmon and rice 30 20 55.5 2 × Creon 24,000 1 × Zenpep 10,000 58,000 1,933 Unsure Bloated',
   );
 });
 

@@ -42,13 +42,14 @@ export const reportStyles = html`<style>
   .annotated { border: 0; }
   .fat, .protein, .carbs, .lipase, .ratio { text-align: right; }
   .dose, .outcome { padding-left: 1em; }
+  .time, .outcome { white-space: nowrap; }
   th.time { width: 8.5%; }
   th.fat, th.carbs { width: 5.5%; }
   th.protein { width: 6.5%; }
   th.dose { width: 18%; }
   th.lipase { width: 8.5%; }
   th.ratio { width: 9.5%; }
-  th.outcome { width: 12%; }
+  th.outcome { width: 13%; }
   .failure .outcome { color: ${colors.status.negative.text}; font-weight: 700; }
   .total { border: 0; font-weight: 700; }
 

@@ -18,8 +18,8 @@ export const reportText = {
   highestPerDay: 'Highest per day',
   highestPerMeal: 'Highest per meal',
   method:
-    'The chart leaves out unrated meals and meals without fat; overlapping outcomes are ' +
-    'stacked. A logged day has at least one meal and may be incomplete. All figures, ' +
+    'The chart leaves out unrated meals and meals without fat; outcomes at the same point stand ' +
+    'side by side. A logged day has at least one meal and may be incomplete. All figures, ' +
     'including first and last use, cover this period only.',
   diary: 'Diary',
   diaryColumns: {
