@@ -7,7 +7,7 @@ import { createDatabase } from '@/db/database';
 import { ServicesContext } from '@/providers/ServicesContext';
 import { createDeviceServices } from '@/services/deviceServices';
 
-import { advanceTime } from './interactions';
+import { advanceTime, fillMealForm } from './interactions';
 import { createTestDatabase, type SeedData, type TestDatabase } from './testDatabase';
 
 /** Starts the real routes and device services on `database`. */
@@ -33,4 +33,10 @@ export async function renderApp({ url, ...seedData }: SeedData & { url?: string 
 export async function restartApp(database: TestDatabase) {
   screen.unmount();
   await launchApp(database);
+}
+
+export async function renderFilledForm(overrides?: Record<string, string>) {
+  const database = await renderApp({ url: '/meals/new' });
+  await fillMealForm(overrides);
+  return database;
 }

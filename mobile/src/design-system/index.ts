@@ -2,7 +2,7 @@ export { Badge } from './components/Badge';
 export { Button } from './components/Button';
 export { Card, Divider, ListCard, ListCardSegment } from './components/Card';
 export { Chip, ChipGroup } from './components/Chip';
-export { EmptyState, type EmptyStateProps } from './components/EmptyState';
+export { EmptyState } from './components/EmptyState';
 export { FieldError } from './components/FieldError';
 export { Icon, type IconName } from './components/Icon';
 export { IconButton } from './components/IconButton';

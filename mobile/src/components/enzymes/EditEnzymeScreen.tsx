@@ -1,18 +1,17 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { FailureNotice } from '@/components/common/FailureNotice';
 import { NotFoundScreen } from '@/components/root/NotFoundScreen';
-import { Button, Screen, Text } from '@/design-system';
+import { Screen, Text } from '@/design-system';
 import type { Enzyme } from '@/domain/enzyme';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useEnzymes, useEnzymeWrites } from '@/hooks/useEnzymes';
-import { commonText } from '@/locales/en/common';
 import { enzymeText } from '@/locales/en/enzymes';
 
 import { EnzymeFields } from './EnzymeFields';
 import { EnzymeRemovalActions } from './EnzymeRemovalActions';
+import { EnzymeSaveFooter } from './EnzymeSaveFooter';
 import { useEnzymeForm } from './useEnzymeForm';
 
 function EditEnzymeForm({ enzyme }: { enzyme: Enzyme }): ReactNode {
@@ -27,20 +26,8 @@ function EditEnzymeForm({ enzyme }: { enzyme: Enzyme }): ReactNode {
     }),
   );
 
-  const footer = (
-    <>
-      <FailureNotice failure={save.failure} message={commonText.saveFailed} />
-      <Button
-        label={commonText.save}
-        isBusy={save.isRunning}
-        onPress={save.run}
-        testID="enzyme-save"
-      />
-    </>
-  );
-
   return (
-    <Screen footer={footer}>
+    <Screen footer={<EnzymeSaveFooter save={save} />}>
       <Text color="secondaryText">{enzymeText.editNote}</Text>
       <EnzymeFields control={control} />
       <EnzymeRemovalActions enzyme={enzyme} onRemoved={close} />

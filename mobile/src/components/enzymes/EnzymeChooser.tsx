@@ -1,10 +1,8 @@
 import { getLocales } from 'expo-localization';
 import { type ReactNode, useState } from 'react';
 
-import { FailureNotice } from '@/components/common/FailureNotice';
 import { ENZYME_CATALOG } from '@/constants/enzymeCatalog';
 import {
-  Button,
   Chip,
   ChipGroup,
   Column,
@@ -17,10 +15,10 @@ import {
 import type { EnzymeDetails, NewEnzyme } from '@/domain/enzyme';
 import { type Region, resolveRegion } from '@/domain/region';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { commonText } from '@/locales/en/common';
 import { enzymeText } from '@/locales/en/enzymes';
 
 import { EnzymeFields } from './EnzymeFields';
+import { EnzymeSaveFooter } from './EnzymeSaveFooter';
 import type { EnzymeForm } from './useEnzymeForm';
 
 interface Selection {
@@ -66,13 +64,7 @@ export function EnzymeChooser({
   const footer = (
     <>
       {selection.isProductMissing && <FieldError message={enzymeText.selectionError} />}
-      <FailureNotice failure={save.failure} message={commonText.saveFailed} />
-      <Button
-        label={commonText.save}
-        isBusy={save.isRunning}
-        onPress={save.run}
-        testID="enzyme-save"
-      />
+      <EnzymeSaveFooter save={save} />
     </>
   );
 

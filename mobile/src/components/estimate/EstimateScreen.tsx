@@ -13,7 +13,7 @@ import {
   convertToNutrientFields,
   nutrientFieldsSchema,
 } from '@/domain/fieldSchemas';
-import { useCloseScreen } from '@/hooks/useCloseScreen';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useEstimate } from '@/hooks/useEstimate';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { commonText } from '@/locales/en/common';
@@ -24,7 +24,6 @@ import { EstimateCard } from './EstimateCard';
 
 export function EstimateScreen(): ReactNode {
   const { openMealForm } = useOpenMealForm();
-  const closeScreen = useCloseScreen();
   const isOffline = useIsOffline();
   const { estimateQuery, requestEstimate } = useEstimate();
   const { data: estimate, isFetching, isError } = estimateQuery;
@@ -38,6 +37,7 @@ export function EstimateScreen(): ReactNode {
     resolver: zodResolver(nutrientFieldsSchema),
     values: estimate ? convertToNutrientFields(estimate) : BLANK_NUTRIENT_FIELDS,
   });
+  const { close } = useDiscardGuard(description !== '');
 
   if (!openMealForm) return <Redirect href="/meals/new" />;
 
@@ -48,7 +48,7 @@ export function EstimateScreen(): ReactNode {
 
   const applyNutrients = nutrientForm.handleSubmit((nutrients) => {
     openMealForm.fillNutrients(nutrients, 'ai_confirmed');
-    closeScreen();
+    close();
   });
 
   const requestButtonProps = {
@@ -66,7 +66,7 @@ export function EstimateScreen(): ReactNode {
         <Button
           variant="text"
           label={estimateText.discard}
-          onPress={closeScreen}
+          onPress={close}
           style={styles.button}
           testID="estimate-discard"
         />

@@ -8,7 +8,7 @@ import { Heading, Text } from './Text';
 import { createThemedStyles, useColors } from '../theme/ThemeProvider';
 import { radius, spacing } from '../tokens/layout';
 
-export interface EmptyStateProps {
+interface EmptyStateProps {
   icon: IconName;
   title?: string;
   message: string;

@@ -8,7 +8,6 @@ const GLYPH_NAMES = {
   add: 'add',
   archive: 'inventory-2',
   article: 'article',
-  back: 'chevron-left',
   backup: 'save-alt',
   calculator: 'calculate',
   chart: 'scatter-plot',
