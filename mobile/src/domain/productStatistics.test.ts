@@ -50,6 +50,22 @@ describe('summarizeByProduct', () => {
     expect(summarizeByProduct([meal])).toMatchObject([{ product: 'no_pills' }]);
   });
 
+  test('separates the brands of a renamed enzyme', () => {
+    const renamedDose = buildDose(1, buildEnzyme({ name: 'Pertzye 24,000' }));
+
+    expect(summarizeByProduct([buildMeal(), buildMeal({ doses: [renamedDose] })])).toHaveLength(2);
+  });
+
+  test('never pools two protease strengths of one name', () => {
+    const otherDose = { ...PROTEASE_DOSE, proteaseUnitsPerPillSnapshot: 1_000 };
+    const meals = buildMeals(4, (index) => ({
+      outcome: 'worked',
+      doses: [index < 2 ? PROTEASE_DOSE : otherDose],
+    }));
+
+    expect(summarizeByProduct(meals)).toMatchObject([{ medianProteasePerGProtein: null }]);
+  });
+
   test('separates the strengths of an edited enzyme', () => {
     const editedDose = buildDose(1, buildEnzyme({ lipaseUnitsPerPill: 36_000 }));
 

@@ -24,10 +24,10 @@ export function isSingleProduct(product: ProductGroup): product is EnzymeSnapsho
   return typeof product !== 'string';
 }
 
-/** An enzyme whose strength was edited counts as one product for each strength. */
+/** Not the enzyme's ID, because users can edit an enzyme into another brand or strength. */
 function getProductKey(product: ProductGroup): string {
   return isSingleProduct(product)
-    ? `${product.enzymeId}:${product.lipaseUnitsPerPillSnapshot}`
+    ? `${product.enzymeNameSnapshot}:${product.lipaseUnitsPerPillSnapshot}`
     : product;
 }
 
@@ -43,7 +43,6 @@ function classifyProduct(meal: Meal): ProductGroup {
     : 'mixed';
 }
 
-/** Expects a meal of one product, since protease units differ between pharmacopoeias. */
 function calculateProteasePerGProtein(meal: Meal): number | null {
   let totalProtease = 0;
   for (const { pills, proteaseUnitsPerPillSnapshot } of listTakenDoses(meal)) {
@@ -53,8 +52,16 @@ function calculateProteasePerGProtein(meal: Meal): number | null {
   return calculateUnitsPerGram(totalProtease, meal.proteinG);
 }
 
+/** Returns null if the meals have several protease strengths, whose units may not be comparable. */
 function calculateProteaseMedian(meals: readonly Meal[]): number | null {
   const workedMeals = meals.filter((meal) => meal.outcome === 'worked');
+  const strengths = new Set<number | null>();
+  for (const meal of workedMeals) {
+    for (const dose of listTakenDoses(meal)) strengths.add(dose.proteaseUnitsPerPillSnapshot);
+  }
+  strengths.delete(null);
+  if (strengths.size > 1) return null;
+
   return calculateMedian(
     workedMeals.map(calculateProteasePerGProtein).filter((ratio) => ratio !== null),
   );
