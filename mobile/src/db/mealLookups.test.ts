@@ -68,12 +68,18 @@ describe('findNameSuggestions', () => {
   test.each([
     ['las', ['Veggie lasagne', 'Lasagne']],
     ['CREME', ['Crème brûlée']],
+    ['cheese', ['Mac-and-cheese']],
     ['l', []],
     ['%%', []],
   ])('suggests for %j the names %j', async (typedName, expectedNames) => {
-    const meals = ['lasagne', 'Lasagne', 'Veggie lasagne', 'Glass of milk', 'Crème brûlée'].map(
-      (name) => buildMeal({ name }),
-    );
+    const meals = [
+      'lasagne',
+      'Lasagne',
+      'Veggie lasagne',
+      'Glass of milk',
+      'Mac-and-cheese',
+      'Crème brûlée',
+    ].map((name) => buildMeal({ name }));
 
     const suggestions = await runQuery(meals, (orm) => findNameSuggestions(orm, typedName));
 

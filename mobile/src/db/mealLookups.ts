@@ -38,8 +38,10 @@ export async function findNameSuggestions(orm: Orm, typedName: string): Promise<
   const prefix = createSearchKey(typedName);
   if (prefix.length < MIN_SUGGESTION_PREFIX_LENGTH) return [];
 
-  // The first test rejects most rows without the cost of the concatenation in the second.
-  const startsWord = sql`instr(${meals.nameKey}, ${prefix}) and instr(' ' || ${meals.nameKey}, ${` ${prefix}`})`;
+  const matchIndex = sql`instr(${meals.nameKey}, ${prefix})`;
+  const precedingCharacter = sql`substr(' ' || ${meals.nameKey}, ${matchIndex}, 1)`;
+  const startsWord = sql`${matchIndex} > 0 and ${precedingCharacter} not glob '[a-z]'`;
+
   const suggestions: Meal[] = [];
   while (suggestions.length < MAX_SUGGESTIONS) {
     const suggestedKeys = suggestions.map((meal) => createSearchKey(meal.name));
@@ -59,7 +61,7 @@ const storedLipaseTotal = sql`(${meals.pills} * ${meals.lipaseUnitsPerPillSnapsh
 ))`;
 
 /** Stops at the `mealCount`th match, which for an ordinary dose is among the newest rows. */
-async function hasAtLeast(orm: Orm, mealCount: number, condition: SQL): Promise<boolean> {
+async function hasMatchingMeals(orm: Orm, mealCount: number, condition: SQL): Promise<boolean> {
   const rows = await orm
     .select({ id: meals.id })
     .from(meals)
@@ -72,6 +74,6 @@ async function hasAtLeast(orm: Orm, mealCount: number, condition: SQL): Promise<
 /** Whether `totalLipase` is so far above every stored total that it may be a typing error. */
 export async function isUnusualLipaseTotal(orm: Orm, totalLipase: number): Promise<boolean> {
   const isComparable = gte(storedLipaseTotal, totalLipase / TYPING_CHECK.factor);
-  if (await hasAtLeast(orm, 1, isComparable)) return false;
-  return hasAtLeast(orm, TYPING_CHECK.minMealCount, gt(storedLipaseTotal, 0));
+  if (await hasMatchingMeals(orm, 1, isComparable)) return false;
+  return hasMatchingMeals(orm, TYPING_CHECK.minMealCount, gt(storedLipaseTotal, 0));
 }

@@ -34,6 +34,7 @@ describe('parseGrams', () => {
     ['0x10', 'not_a_number'],
     ['1 2', 'not_a_number'],
     ['1.2.3', 'not_a_number'],
+    ['2²', 'not_a_number'],
     ['1½', 'not_a_number'],
     ['12 mg', 'not_a_number'],
   ])('rejects %j as %s', (text, error) => {

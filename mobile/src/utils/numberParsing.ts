@@ -3,8 +3,8 @@ export type NumberParseError =
 
 export type NumberParseResult = { value: number } | { error: NumberParseError };
 
-/** Arabic-Indic, Persian, Devanagari and Bengali: digits that localized number pads produce. */
-const DIGIT_ZERO_CODE_POINTS = [0x0660, 0x06f0, 0x0966, 0x09e6];
+/** Arabic-Indic, Persian, Devanagari, Bengali and full-width digits, from localized keyboards. */
+const DIGIT_ZERO_CODE_POINTS = [0x0660, 0x06f0, 0x0966, 0x09e6, 0xff10];
 
 const DECIMAL_PATTERN = /^(?=[.,]?\d)(\d*)(?:[.,](\d*))?$/;
 const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([., '’])\d{3}(?:\1\d{3})*$/;
@@ -16,12 +16,13 @@ function convertToAsciiDigit(character: string): string {
   return zero === undefined ? character : String(codePoint - zero);
 }
 
-/** NFKC maps full-width digits and no-break spaces to ASCII. U+066B is the Arabic decimal mark. */
+/** Maps digits, separators and spaces to ASCII. NFKC would also turn "2²" into 22. */
 function normalizeNumberText(text: string): string {
   return text
-    .normalize('NFKC')
-    .replace(/\u066b/g, '.')
-    .replace(/[\u0660-\u09ef]/g, convertToAsciiDigit)
+    .replace(/\s/g, ' ')
+    .replace(/[\u066b\uff0e]/g, '.')
+    .replace(/\uff0c/g, ',')
+    .replace(/\D/g, convertToAsciiDigit)
     .trim();
 }
 

@@ -28,7 +28,7 @@ The median describes your past meals. It is not a target or a recommendation.
 
 ## More is not always better
 
-The US label for Creon calls for further investigation before going above 2,500 units per kg of body weight in a meal, 10,000 units per kg in a day, or 4,000 units per gram of fat eaten in a day. That last figure applies to a whole day, not to a single meal or snack. Labels in other countries differ.
+For people over 12 months of age, the US label for Creon calls for further investigation before going above 2,500 units per kg of body weight in a meal, 10,000 units per kg in a day, or 4,000 units per gram of fat eaten in a day. That last figure applies to a whole day, not to a single meal or snack. Labels in other countries differ.
 
 Bring your report to your clinician, and decide on any change together.
 `;
