@@ -7,7 +7,7 @@ import type { Meal } from './meal';
 import { findHighestLipaseTotal } from './mealTotals';
 import { summarizeOutcomes } from './statistics';
 
-/** The room around the plot for tick labels and axis titles, in multiples of the font size. */
+/** The space around the plot for tick labels and axis titles, in multiples of the font size. */
 const MARGINS_EM = { top: 2.6, right: 1.5, bottom: 3.6, left: 4.2 };
 const TICK_STEP_MULTIPLIERS = [1, 2, 2.5, 5];
 const MAX_TICK_INTERVALS = 5;

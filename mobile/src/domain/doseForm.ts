@@ -1,9 +1,16 @@
 import { z } from 'zod';
 
 import { mealEntryText } from '@/locales/en/mealEntry';
+import { groupBy } from '@/utils/groupBy';
 import { parseInteger } from '@/utils/numberParsing';
 
-import { createEnzymeSnapshot, type Dose, type EnzymeSnapshot, PILLS_RANGE } from './dose';
+import {
+  calculateTotalPills,
+  createEnzymeSnapshot,
+  type Dose,
+  type EnzymeSnapshot,
+  PILLS_RANGE,
+} from './dose';
 import type { Enzyme, StoredEnzyme } from './enzyme';
 import { createNumberFieldSchema } from './fieldSchemas';
 
@@ -21,8 +28,8 @@ export const doseFieldsSchema = z
         out_of_range: mealEntryText.wholePillsError,
       },
     }),
-    /** The stored dose that is being edited or repeated. */
-    earlierDose: z.custom<Dose | null>(),
+    /** The stored dose that is being edited, or the ones that are being repeated. */
+    earlierDoses: z.custom<Dose[]>(),
   })
   .transform(({ enzyme, pills }): Dose => ({ ...enzyme, pills }));
 
@@ -30,27 +37,42 @@ export type DoseFields = z.input<typeof doseFieldsSchema>;
 
 /** The pill count starts blank, because a default would be a made-up dose. */
 export function createBlankDoseFields(enzyme: StoredEnzyme): DoseFields {
-  return { enzyme: createEnzymeSnapshot(enzyme), pills: '', earlierDose: null };
+  return { enzyme: createEnzymeSnapshot(enzyme), pills: '', earlierDoses: [] };
 }
 
 export function createEditedDoseFields(dose: Dose): DoseFields {
   const { pills, ...enzyme } = dose;
-  return { enzyme, pills: String(pills), earlierDose: dose };
+  return { enzyme, pills: String(pills), earlierDoses: [dose] };
 }
 
-/** Copies the pill count only if its enzyme is still available at the same strength. */
+function isSameProduct(first: EnzymeSnapshot, second: EnzymeSnapshot): boolean {
+  return (
+    first.enzymeId === second.enzymeId &&
+    first.lipaseUnitsPerPillSnapshot === second.lipaseUnitsPerPillSnapshot
+  );
+}
+
+/**
+ * The active enzyme replaces archived ones, and each enzyme appears once. Pills are copied only
+ * where the enzyme and its strength are unchanged.
+ */
 export function createRepeatedDoseFields(
-  dose: Dose,
+  doses: readonly Dose[],
   enzymes: readonly Enzyme[],
   activeEnzyme: Enzyme,
-): DoseFields {
-  const enzyme = enzymes.find(({ id, archived }) => id === dose.enzymeId && !archived);
-  const hasSameStrength = enzyme?.lipaseUnitsPerPill === dose.lipaseUnitsPerPillSnapshot;
-  return {
-    enzyme: createEnzymeSnapshot(enzyme ?? activeEnzyme),
-    pills: hasSameStrength ? String(dose.pills) : '',
-    earlierDose: dose,
-  };
+): DoseFields[] {
+  const findAvailableEnzyme = ({ enzymeId }: Dose): Enzyme =>
+    enzymes.find(({ id, archived }) => id === enzymeId && !archived) ?? activeEnzyme;
+
+  return groupBy(doses, findAvailableEnzyme).map(([availableEnzyme, earlierDoses]) => {
+    const enzyme = createEnzymeSnapshot(availableEnzyme);
+    const isUnchanged = earlierDoses.every((dose) => isSameProduct(dose, enzyme));
+    return {
+      enzyme,
+      pills: isUnchanged ? String(calculateTotalPills(earlierDoses)) : '',
+      earlierDoses,
+    };
+  });
 }
 
 export function usesEnzyme(doses: readonly DoseFields[], enzymeId: string): boolean {
@@ -63,18 +85,15 @@ export function switchDoseEnzyme(
   enzyme: Enzyme,
   mode: MealFormMode,
 ): DoseFields {
-  const { earlierDose } = fields;
   // Scrolling the picker away and back must not rewrite a stored snapshot.
-  if (mode === 'edit' && earlierDose?.enzymeId === enzyme.id) {
-    return { ...fields, enzyme: createEditedDoseFields(earlierDose).enzyme };
+  const storedDose = fields.earlierDoses.find(({ enzymeId }) => enzymeId === enzyme.id);
+  if (mode === 'edit' && storedDose) {
+    return { ...createEditedDoseFields(storedDose), pills: fields.pills };
   }
-
-  const movesCopiedPills =
-    mode === 'repeat' && enzyme.lipaseUnitsPerPill !== fields.enzyme.lipaseUnitsPerPillSnapshot;
   return {
+    ...fields,
     enzyme: createEnzymeSnapshot(enzyme),
-    pills: movesCopiedPills ? '' : fields.pills,
-    earlierDose,
+    pills: mode === 'repeat' ? '' : fields.pills,
   };
 }
 
@@ -92,11 +111,7 @@ export function findEditedStrength(
   return enzyme ? createEnzymeSnapshot(enzyme) : null;
 }
 
-/** Whether the fields no longer show the repeated dose, so that the form must state it. */
-export function differsFromEarlierDose({ enzyme, pills }: DoseFields, earlierDose: Dose): boolean {
-  return (
-    pills === '' ||
-    enzyme.enzymeId !== earlierDose.enzymeId ||
-    enzyme.lipaseUnitsPerPillSnapshot !== earlierDose.lipaseUnitsPerPillSnapshot
-  );
+/** Whether the fields no longer show the repeated doses, so that the form must state them. */
+export function differsFromEarlierDoses({ enzyme, pills, earlierDoses }: DoseFields): boolean {
+  return earlierDoses.some((dose) => pills === '' || !isSameProduct(dose, enzyme));
 }

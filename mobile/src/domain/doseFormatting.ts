@@ -24,9 +24,9 @@ export function formatSnapshotLabel(snapshot: EnzymeSnapshot): string {
   });
 }
 
-/** Formats a dose with its product: "2 × Creon 24,000". */
-export function formatDose(dose: Dose): string {
-  return `${dose.pills} × ${formatSnapshotLabel(dose)}`;
+/** Formats doses with their products: "2 × Creon 36,000 + 1 × Creon 12,000". */
+export function formatDoses(doses: readonly Dose[], separator = ' + '): string {
+  return doses.map((dose) => `${dose.pills} × ${formatSnapshotLabel(dose)}`).join(separator);
 }
 
 /** Formats doses by strength alone: "2 × 36,000 + 1 × 12,000". */

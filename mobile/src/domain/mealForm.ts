@@ -92,7 +92,7 @@ export function createMealFormValues(
   return {
     ...storedValues,
     eatenAt: now,
-    doses: meal.doses.map((dose) => createRepeatedDoseFields(dose, enzymes, activeEnzyme)),
+    doses: createRepeatedDoseFields(meal.doses, enzymes, activeEnzyme),
     outcome: 'unrated',
   };
 }

@@ -29,7 +29,7 @@ export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
     );
   });
 
-  // Navigates from an effect, because the guard is lifted only by the next render.
+  // Navigates from an effect, because the guard is disabled only by the next render.
   useEffect(() => {
     if (isClosing && isFocused) closeScreen();
   }, [isClosing, isFocused, closeScreen]);

@@ -9,6 +9,7 @@ import { queryKeys } from './queryKeys';
 
 interface EstimateState {
   estimateQuery: UseQueryResult<Estimate>;
+  requestedDescription: string | undefined;
   requestEstimate: (description: string) => void;
 }
 
@@ -28,6 +29,7 @@ export function useEstimate(): EstimateState {
 
   return {
     estimateQuery,
+    requestedDescription: request?.description,
     requestEstimate: (description) =>
       setRequest({ description, attempt: (request?.attempt ?? 0) + 1 }),
   };

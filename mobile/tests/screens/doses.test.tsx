@@ -115,6 +115,18 @@ describe('Repeat', () => {
     expect(screen.getByText('Last time you took 2 × Creon 24,000.')).toBeVisible();
   });
 
+  test('two doses that now have one enzyme become one blank dose', async () => {
+    const meal = buildMeal({ id: 'dinner', doses: [buildDose(2), buildDose(1, ZENPEP)] });
+    await renderApp({
+      enzymes: [CREON, { ...ZENPEP, archived: true }],
+      meals: [meal],
+      url: '/meals/dinner/repeat',
+    });
+
+    expect(screen.getByLabelText(/^Pills of/)).toHaveDisplayValue('');
+    expect(screen.getByText(/2 × Creon 24,000 \+ 1 × Zenpep 10,000/)).toBeVisible();
+  });
+
   test.each([
     ['archived', [ZENPEP, { ...CREON, archived: true }]],
     ['edited', [EDITED_CREON]],

@@ -138,6 +138,15 @@ describe('a result', () => {
     expect(screen).toHavePathname('/meals/estimate');
   });
 
+  test('is withdrawn when the description changes', async () => {
+    mockBackend({ body: ESTIMATE });
+    await requestEstimate();
+
+    await fillFields({ 'estimate-description': 'Steak' });
+
+    expect(screen.queryByRole('button', { name: 'Use these values' })).toBeNull();
+  });
+
   test('leaves the form unchanged on Discard', async () => {
     mockBackend({ body: ESTIMATE });
     await requestEstimate();

@@ -101,6 +101,16 @@ describe('search', () => {
     expect(listLoadedMeals()).toHaveLength(40);
   });
 
+  test('ends when a meal is logged', async () => {
+    await searchMeals('quiche');
+
+    await pressElement('home-log-meal');
+    await fillMealForm();
+    await pressElement('meal-save');
+
+    expect(screen.getByText('Lunch')).toBeVisible();
+  });
+
   test('says when nothing matches', async () => {
     await searchMeals('%');
 
@@ -163,4 +173,16 @@ test.each([
   await pressAlertButton(answer);
 
   expect(await database.listMeals()).toHaveLength(mealCount);
+});
+
+test('a label for fat alone leaves an AI-estimated meal marked as such', async () => {
+  const meal = buildMeal({ id: 'dinner', estimateSource: 'ai_confirmed' });
+  const database = await renderApp({ meals: [meal], url: '/meals/dinner/edit' });
+
+  await pressButton('From a label');
+  await fillFields({ 'label-1-fat': '10', 'label-1-amount': '50' });
+  await pressButton('Use these values');
+  await pressElement('meal-save');
+
+  expect(await database.listMeals()).toMatchObject([{ fatG: 5, estimateSource: 'ai_confirmed' }]);
 });

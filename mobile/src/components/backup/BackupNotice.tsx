@@ -23,7 +23,12 @@ export function BackupNotice(): ReactNode {
           label={backupText.noticeAction}
           onPress={() => router.navigate('/settings')}
         />
-        <Button variant="text" label={backupText.dismissNotice} onPress={dismiss.run} />
+        <Button
+          variant="text"
+          ignoresSecondTap
+          label={backupText.dismissNotice}
+          onPress={dismiss.run}
+        />
       </SplitRow>
       <FailureNotice failure={dismiss.failure} />
     </Card>

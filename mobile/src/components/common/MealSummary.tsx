@@ -14,7 +14,7 @@ interface MealSummaryProps {
   meal: Meal;
   /** The figures below the name. */
   details: string[];
-  /** Shows the date without the time, which leaves room for longer details. */
+  /** Shows the date without the time, which leaves width for longer details. */
   hidesTime?: boolean;
   onPress?: () => void;
   accessibilityHint?: string;

@@ -30,7 +30,7 @@ function EditEnzymeForm({ enzyme }: { enzyme: Enzyme }): ReactNode {
     <Screen footer={<EnzymeSaveFooter save={save} />}>
       <Text color="secondaryText">{enzymeText.editNote}</Text>
       <EnzymeFields control={control} />
-      <EnzymeRemovalActions enzyme={enzyme} onRemoved={close} />
+      <EnzymeRemovalActions enzyme={enzyme} onDeleted={close} />
     </Screen>
   );
 }

@@ -46,6 +46,7 @@ function EnzymeCard({ enzyme }: { enzyme: Enzyme }): ReactNode {
           <Badge icon="selected" status="accent" label={enzymeText.active} />
         ) : (
           <Button
+            ignoresSecondTap
             variant="secondary"
             label={actionLabel}
             aria-label={`${actionLabel}: ${enzymeLabel}`}

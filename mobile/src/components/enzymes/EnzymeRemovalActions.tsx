@@ -5,6 +5,7 @@ import { Caption, ListCard, ListRow } from '@/design-system';
 import { formatEnzymeLabel } from '@/domain/doseFormatting';
 import type { Enzyme } from '@/domain/enzyme';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useEnzymeWrites, useIsEnzymeUsed } from '@/hooks/useEnzymes';
 import { commonText } from '@/locales/en/common';
 import { enzymeText } from '@/locales/en/enzymes';
@@ -12,18 +13,19 @@ import { useServices } from '@/providers/ServicesContext';
 
 interface EnzymeRemovalActionsProps {
   enzyme: Enzyme;
-  onRemoved: () => void;
+  onDeleted: () => void;
 }
 
-export function EnzymeRemovalActions({ enzyme, onRemoved }: EnzymeRemovalActionsProps): ReactNode {
+export function EnzymeRemovalActions({ enzyme, onDeleted }: EnzymeRemovalActionsProps): ReactNode {
   const { requestConfirmation } = useServices();
+  const closeScreen = useCloseScreen();
   const enzymeWrites = useEnzymeWrites();
   const { data: isUsed } = useIsEnzymeUsed(enzyme.id);
   const canDelete = isUsed === false;
 
   const archiveEnzyme = useAsyncAction(async () => {
     await enzymeWrites.archive(enzyme.id);
-    onRemoved();
+    closeScreen();
   });
 
   const deleteEnzyme = useAsyncAction(async () => {
@@ -31,7 +33,7 @@ export function EnzymeRemovalActions({ enzyme, onRemoved }: EnzymeRemovalActions
     if (!(await requestConfirmation({ title, ...enzymeText.deleteDialog, isDestructive: true })))
       return;
     await enzymeWrites.delete(enzyme.id);
-    onRemoved();
+    onDeleted();
   });
 
   if (enzyme.isActive) return <Caption>{enzymeText.activeRestriction}</Caption>;

@@ -25,7 +25,7 @@ import { EstimateCard } from './EstimateCard';
 export function EstimateScreen(): ReactNode {
   const { openMealForm } = useOpenMealForm();
   const isOffline = useIsOffline();
-  const { estimateQuery, requestEstimate } = useEstimate();
+  const { estimateQuery, requestedDescription, requestEstimate } = useEstimate();
   const { data: estimate, isFetching, isError } = estimateQuery;
 
   const descriptionForm = useForm({
@@ -51,12 +51,8 @@ export function EstimateScreen(): ReactNode {
     close();
   });
 
-  const requestButtonProps = {
-    disabled: isOffline,
-    isBusy: isFetching,
-    onPress: () => void submitDescription(),
-    testID: 'estimate-request',
-  };
+  // The numbers of an earlier description must not be used for a changed one.
+  const hasCurrentEstimate = estimate !== undefined && description.trim() === requestedDescription;
 
   const footer = (
     <>
@@ -70,7 +66,7 @@ export function EstimateScreen(): ReactNode {
           style={styles.button}
           testID="estimate-discard"
         />
-        {estimate ? (
+        {hasCurrentEstimate ? (
           <Button
             label={commonText.useValues}
             onPress={() => void applyNutrients()}
@@ -82,7 +78,10 @@ export function EstimateScreen(): ReactNode {
             icon="estimate"
             label={estimateText.request}
             style={styles.button}
-            {...requestButtonProps}
+            disabled={isOffline}
+            isBusy={isFetching}
+            onPress={() => void submitDescription()}
+            testID="estimate-request"
           />
         )}
       </Row>
@@ -108,10 +107,9 @@ export function EstimateScreen(): ReactNode {
           )}
         </Caption>
       </Column>
-      {estimate && (
+      {hasCurrentEstimate && (
         <FormProvider {...nutrientForm}>
           <EstimateCard estimate={estimate} />
-          <Button variant="secondary" label={estimateText.requestAgain} {...requestButtonProps} />
         </FormProvider>
       )}
       <Notice message={estimateText.privacyNote} />

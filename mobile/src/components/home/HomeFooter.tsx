@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,7 +7,12 @@ import { useToast } from '@/providers/ToastProvider';
 
 import { FrequentMealChips } from './FrequentMealChips';
 
-export function HomeFooter({ showsFrequentMeals }: { showsFrequentMeals: boolean }): ReactNode {
+interface HomeFooterProps {
+  showsFrequentMeals: boolean;
+  onLogMeal: () => void;
+}
+
+export function HomeFooter({ showsFrequentMeals, onLogMeal }: HomeFooterProps): ReactNode {
   const toast = useToast();
   return (
     <Column gap="xs" style={styles.footer}>
@@ -19,12 +23,7 @@ export function HomeFooter({ showsFrequentMeals }: { showsFrequentMeals: boolean
       )}
       {showsFrequentMeals && <FrequentMealChips />}
       <View style={styles.inset}>
-        <Button
-          icon="add"
-          label={homeText.logMeal}
-          onPress={() => router.navigate('/meals/new')}
-          testID="home-log-meal"
-        />
+        <Button icon="add" label={homeText.logMeal} onPress={onLogMeal} testID="home-log-meal" />
       </View>
     </Column>
   );

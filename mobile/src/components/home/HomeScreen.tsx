@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,6 +15,12 @@ import { TodayCard } from './TodayCard';
 export function HomeScreen(): ReactNode {
   const insets = useSafeAreaInsets();
   const [isSearching, setIsSearching] = useState(false);
+
+  function openMealForm(): void {
+    // A search would hide the new meal.
+    setIsSearching(false);
+    router.navigate('/meals/new');
+  }
 
   const listHeader = (
     <>
@@ -45,7 +52,7 @@ export function HomeScreen(): ReactNode {
           <MealList header={listHeader} />
         </>
       )}
-      <HomeFooter showsFrequentMeals={!isSearching} />
+      <HomeFooter showsFrequentMeals={!isSearching} onLogMeal={openMealForm} />
     </Column>
   );
 }

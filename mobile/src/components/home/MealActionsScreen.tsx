@@ -15,7 +15,7 @@ import {
   Sheet,
 } from '@/design-system';
 import { calculateTotalLipase } from '@/domain/dose';
-import { formatDose } from '@/domain/doseFormatting';
+import { formatDoses } from '@/domain/doseFormatting';
 import type { Meal, RatedOutcome } from '@/domain/meal';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
@@ -56,8 +56,7 @@ function MealActions({ meal, onClose }: { meal: Meal; onClose: () => void }): Re
             {formatDateTime(meal.eatenAt)} · {commonText.formatFat(meal.fatG)}
           </Caption>
           <Caption>
-            {meal.doses.map(formatDose).join(' + ')} ={' '}
-            {commonText.formatLipase(calculateTotalLipase(meal.doses))}
+            {formatDoses(meal.doses)} = {commonText.formatLipase(calculateTotalLipase(meal.doses))}
           </Caption>
           {meal.notes !== null && (
             <Caption color="text" numberOfLines={3}>

@@ -26,6 +26,7 @@ export function OutcomeButtons({ selectedOutcome, onSelect }: OutcomeButtonsProp
     <Row gap="xs" wraps>
       {RATED_OUTCOMES.map((outcome) => (
         <Touchable
+          ignoresSecondTap
           key={outcome}
           aria-label={outcomeText[outcome]}
           aria-selected={outcome === selectedOutcome}

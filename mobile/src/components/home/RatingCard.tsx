@@ -12,7 +12,7 @@ import { homeText } from '@/locales/en/home';
 
 import { OutcomeButtons } from './OutcomeButtons';
 
-/** The next meal appears under the same buttons, where the second half of a double tap lands. */
+/** The next meal appears under the same buttons, so a double tap would rate it too. */
 const DOUBLE_TAP_GUARD_MS = 700;
 
 export function RatingCard({ meal }: { meal: Meal }): ReactNode {

@@ -25,7 +25,12 @@ export function LabelItemCard({
       <SplitRow>
         <Heading>{labelText.formatItemTitle(index)}</Heading>
         {onRemove && (
-          <IconButton icon="close" label={labelText.formatRemoveItem(index)} onPress={onRemove} />
+          <IconButton
+            ignoresSecondTap
+            icon="close"
+            label={labelText.formatRemoveItem(index)}
+            onPress={onRemove}
+          />
         )}
       </SplitRow>
       <SegmentedControl

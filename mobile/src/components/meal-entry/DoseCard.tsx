@@ -5,14 +5,14 @@ import { StyleSheet } from 'react-native';
 import { Card, Column, IconButton, Notice, Row, Select, spacing, Stepper } from '@/design-system';
 import { PILLS_RANGE } from '@/domain/dose';
 import {
-  differsFromEarlierDose,
+  differsFromEarlierDoses,
   type DoseFields,
   findEditedStrength,
   type MealFormMode,
   switchDoseEnzyme,
   usesEnzyme,
 } from '@/domain/doseForm';
-import { formatDose, formatEnzymeLabel, formatSnapshotLabel } from '@/domain/doseFormatting';
+import { formatDoses, formatEnzymeLabel, formatSnapshotLabel } from '@/domain/doseFormatting';
 import type { MealFormValues } from '@/domain/mealForm';
 import { useEnzymes } from '@/hooks/useEnzymes';
 import { mealEntryText } from '@/locales/en/mealEntry';
@@ -34,7 +34,7 @@ export function DoseCard({ index, mode, onRemove }: DoseCardProps): ReactNode {
   const enzymeLabel = formatSnapshotLabel(dose.enzyme);
   const options = enzymes
     .filter(
-      ({ id, archived }) => !archived || (mode === 'edit' && id === dose.earlierDose?.enzymeId),
+      ({ id, archived }) => !archived || (mode === 'edit' && id === dose.earlierDoses[0]?.enzymeId),
     )
     .map((enzyme) => ({
       value: enzyme.id,
@@ -42,7 +42,6 @@ export function DoseCard({ index, mode, onRemove }: DoseCardProps): ReactNode {
     }));
 
   const editedStrength = findEditedStrength(dose.enzyme, enzymes);
-  const repeatedDose = mode === 'repeat' ? dose.earlierDose : null;
   const unusedActiveEnzyme = enzymes.find(({ id, isActive }) => isActive && !usesEnzyme(doses, id));
 
   const updateDose = ({ enzyme, pills }: DoseFields): void => {
@@ -71,6 +70,7 @@ export function DoseCard({ index, mode, onRemove }: DoseCardProps): ReactNode {
           </Column>
           {onRemove && (
             <IconButton
+              ignoresSecondTap
               icon="close"
               label={mealEntryText.formatRemoveDose(enzymeLabel)}
               onPress={onRemove}
@@ -103,10 +103,10 @@ export function DoseCard({ index, mode, onRemove }: DoseCardProps): ReactNode {
           }}
         />
       )}
-      {repeatedDose && differsFromEarlierDose(dose, repeatedDose) && (
-        <Notice message={mealEntryText.describeEarlierDose(formatDose(repeatedDose))} />
+      {mode === 'repeat' && differsFromEarlierDoses(dose) && (
+        <Notice message={mealEntryText.describeEarlierDose(formatDoses(dose.earlierDoses))} />
       )}
-      {repeatedDose && index === 0 && unusedActiveEnzyme && (
+      {mode === 'repeat' && index === 0 && unusedActiveEnzyme && (
         <Notice
           message={mealEntryText.describeInactiveEnzyme(enzymeLabel)}
           action={{

@@ -39,6 +39,7 @@ export function MealFormFooter({ save, isClosing }: MealFormFooterProps): ReactN
           testID="meal-ratio"
         />
         <Button
+          ignoresSecondTap
           label={commonText.save}
           isBusy={save.isRunning}
           disabled={isClosing}

@@ -46,7 +46,11 @@ export function useMealForm(source: MealFormSource): MealFormState {
             shouldValidate: true,
           });
         }
-        setValue('estimateSource', estimateSource, { shouldDirty: true });
+        // An earlier value that remains may be an AI estimate, which the report must still count.
+        const keepsEarlierValue = NUTRIENT_NAMES.some(
+          (name) => !(name in grams) && getValues(name),
+        );
+        if (!keepsEarlierValue) setValue('estimateSource', estimateSource, { shouldDirty: true });
       },
       addDose(enzyme) {
         const doses = getValues('doses');

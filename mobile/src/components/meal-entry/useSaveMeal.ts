@@ -13,9 +13,11 @@ export function useSaveMeal(source: MealFormSource): (details: MealDetails) => P
   const mealWrites = useMealWrites();
 
   return async (details) => {
-    if (await isUnusualTotal(calculateTotalLipase(details.doses))) {
+    const totalLipase = calculateTotalLipase(details.doses);
+    if (await isUnusualTotal(totalLipase)) {
       const isConfirmed = await requestConfirmation({
         title: mealEntryText.formatTypingCheckTitle(calculateTotalPills(details.doses)),
+        message: mealEntryText.describeTypingCheck(totalLipase),
         ...mealEntryText.typingCheckDialog,
         isDestructive: false,
       });

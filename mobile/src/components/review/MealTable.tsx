@@ -13,7 +13,7 @@ import {
   useFontScale,
 } from '@/design-system';
 import { calculateLipasePerGFat, calculateTotalLipase } from '@/domain/dose';
-import { formatDose, formatUnits } from '@/domain/doseFormatting';
+import { formatDoses, formatUnits } from '@/domain/doseFormatting';
 import type { Meal } from '@/domain/meal';
 import { useFormatDateTime } from '@/hooks/useFormatDateTime';
 import { commonText, outcomeText } from '@/locales/en/common';
@@ -74,7 +74,7 @@ export const MealTableRow = memo(function MealTableRow({ meal }: { meal: Meal })
   const totalLipase = calculateTotalLipase(meal.doses);
   const ratio = formatUnits(calculateLipasePerGFat(meal));
   const details = [
-    meal.doses.map(formatDose).join(' + '),
+    formatDoses(meal.doses),
     commonText.formatProtein(meal.proteinG),
     ...(meal.carbsG === null ? [] : [commonText.formatCarbs(meal.carbsG)]),
   ];

@@ -11,7 +11,6 @@ const LABEL_COLORS = {
   primary: 'onAction',
   secondary: 'action',
   text: 'action',
-  destructive: 'error',
 } satisfies Record<string, TextColor>;
 
 interface ButtonProps extends TouchableProps {
@@ -64,6 +63,5 @@ const useStyles = createThemedStyles((colors) => ({
   base: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   primary: { ...pillShape, minHeight: 56, backgroundColor: colors.action },
   secondary: { ...pillShape, borderWidth: 1, borderColor: colors.outline },
-  destructive: { ...pillShape, borderWidth: 1, borderColor: colors.error },
   text: { gap: spacing.xs },
 }));

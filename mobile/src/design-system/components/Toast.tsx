@@ -22,7 +22,7 @@ export function Toast({ message, action }: ToastProps): ReactNode {
         {message}
       </Text>
       {action && (
-        <Touchable aria-label={action.label} onPress={action.onPress}>
+        <Touchable ignoresSecondTap aria-label={action.label} onPress={action.onPress}>
           <Text variant="strong" style={[styles.text, styles.action]}>
             {action.label}
           </Text>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -7,21 +7,41 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { recordTap } from './doubleTap';
 import { MIN_TOUCH_SIZE, opacity } from '../tokens/layout';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress: () => void;
+  /** For a control that changes data, and that the first tap can move under the user's finger. */
+  ignoresSecondTap?: boolean;
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control: a role, the minimum touch size, and pressed and disabled states. */
-export function Touchable({ onPress, style, disabled, ...props }: TouchableProps): ReactNode {
+export function Touchable({
+  onPress,
+  ignoresSecondTap,
+  style,
+  disabled,
+  ...props
+}: TouchableProps): ReactNode {
+  const isSecondTap = useRef(false);
+
+  function handlePress(): void {
+    if (!(ignoresSecondTap && isSecondTap.current)) onPress();
+    // A screen reader presses without a preceding press-in.
+    isSecondTap.current = false;
+  }
+
   return (
     <Pressable
       role="button"
       disabled={disabled}
-      onPress={() => onPress()}
+      onPressIn={(event) => {
+        isSecondTap.current = recordTap(event);
+      }}
+      onPress={handlePress}
       style={({ pressed }) => [
         styles.base,
         style,

@@ -22,7 +22,7 @@ export type TextVariant = keyof typeof typography;
 
 export const MAX_FONT_SCALE = 2;
 
-/** Like the system's bars, fixed headers and footers grow less, to leave room for content. */
+/** Like the system's bars, fixed headers and footers grow less, to leave height for content. */
 export const MAX_BAR_FONT_SCALE = 1.3;
 
 /** The size at which a seven-digit number still fits on one line of a 320 pt screen. */

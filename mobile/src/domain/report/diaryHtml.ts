@@ -7,7 +7,7 @@ import { html, type HtmlValue, type SafeHtml } from '@/utils/html';
 import { formatDecimal } from '@/utils/numberFormatting';
 
 import { calculateLipasePerGFat, calculateTotalLipase, calculateUnitsPerGram } from '../dose';
-import { formatDose, formatUnits } from '../doseFormatting';
+import { formatDoses, formatUnits } from '../doseFormatting';
 import type { Meal } from '../meal';
 import type { MealTotals } from '../mealTotals';
 import type { LoggedDay } from './reportFigures';
@@ -42,7 +42,7 @@ function renderMealRow(meal: Meal, uses24HourClock: boolean): SafeHtml {
     fat: formatDecimal(meal.fatG),
     protein: formatDecimal(meal.proteinG),
     carbs: meal.carbsG !== null && formatDecimal(meal.carbsG),
-    dose: meal.doses.map(formatDose).join('\n'),
+    dose: formatDoses(meal.doses, '\n'),
     lipase: formatUnits(calculateTotalLipase(meal.doses)),
     ratio: formatUnits(calculateLipasePerGFat(meal)),
     outcome: outcomeText[meal.outcome],

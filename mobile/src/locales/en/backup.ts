@@ -8,8 +8,8 @@ export const backupText = {
   backupFailed: "Couldn't create the backup. Check that your phone has free storage.",
   noBackup: 'No backup yet',
   explanation:
-    "Your log is not part of your phone's cloud backup. The backup file is not encrypted, so " +
-    'keep it somewhere private, off this phone.',
+    "Your log is not part of your phone's cloud backup, and a backup protects it only once you " +
+    'save the file off this phone. The file is not encrypted, so keep it somewhere private.',
   noticeTitle: 'Your log is only on this phone',
   noticeMessage: `Meals from more than ${BACKUP_NOTICE_DAYS} days ago are not in any backup.`,
   noticeAction: 'Back up in Settings',

@@ -42,11 +42,11 @@ const CAUSES: Record<BackupProblem['kind'], string> = {
 
 /** Describes `['meals', 3, 'fatG']` as "meal 4, fat". */
 function describePath(path: BackupPath): string {
-  const parts = path.flatMap((key, position) => {
+  const parts = path.flatMap((key, keyIndex) => {
     if (typeof key === 'number') return [];
-    const index = path[position + 1];
-    return typeof index === 'number'
-      ? `${ITEM_NAMES[key]} ${formatInteger(index + 1)}`
+    const itemIndex = path[keyIndex + 1];
+    return typeof itemIndex === 'number'
+      ? `${ITEM_NAMES[key]} ${formatInteger(itemIndex + 1)}`
       : (FIELD_NAMES[key] ?? String(key));
   });
   return parts.join(', ');

@@ -9,7 +9,6 @@ export const estimateText = {
     'Your description is sent to an online AI service. Nothing else from the app goes with it, ' +
     'so leave out personal details.',
   request: 'Estimate',
-  requestAgain: 'Estimate again',
   failed: "Couldn't estimate, enter values manually",
   result: 'Estimated for the whole meal',
   resultHelp: 'AI can be wrong. You can change any number.',

@@ -32,11 +32,13 @@ export const mealEntryText = {
   totalLipase: 'total lipase',
   perGFat: 'per g fat',
   typingCheckDialog: {
-    message: "That is far more than you've logged for one meal before. Is it typed correctly?",
     confirmLabel: commonText.save,
     cancelLabel: 'Go back',
   },
   formatTypingCheckTitle: (pills: number): string => `Save ${commonText.formatPills(pills)}?`,
+  describeTypingCheck: (totalLipase: number): string =>
+    `That makes ${commonText.formatLipase(totalLipase)}, far more than you've logged for one ` +
+    'meal before. Is it typed correctly?',
   formatPillUnit: (pillsText: string): string => (pillsText === '1' ? 'pill' : 'pills'),
   formatStepperLabels: (enzyme: string): Record<'value' | 'decrease' | 'increase', string> => ({
     value: `Pills of ${enzyme}`,
