@@ -1,6 +1,6 @@
 import { Fragment, type ReactNode } from 'react';
 
-import { Caption, Card, Column, Divider, Label, SplitRow, Text } from '@/design-system';
+import { Caption, Card, Column, Divider, Label, Row, Text } from '@/design-system';
 import { formatSnapshotLabel, formatUnits } from '@/domain/doseFormatting';
 import { OUTCOMES } from '@/domain/meal';
 import { isSingleProduct, type ProductSummary } from '@/domain/productStatistics';
@@ -10,10 +10,12 @@ import { formatInteger } from '@/utils/numberFormatting';
 
 function MedianRow({ unit, median }: { unit: string; median: number | null }): ReactNode {
   return (
-    <SplitRow>
+    <Row justify="space-between">
       <Text>{reviewText.formatMedianOf(unit)}</Text>
-      <Text variant="strong">{formatUnits(median)}</Text>
-    </SplitRow>
+      <Text variant="strong" style={{ flexShrink: 0 }}>
+        {formatUnits(median)}
+      </Text>
+    </Row>
   );
 }
 
