@@ -34,6 +34,7 @@ module.exports = defineConfig([
       'import/resolver': { typescript: { project: 'mobile/tsconfig.json' } },
     },
     rules: {
+      curly: ['error', 'multi-line'],
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: restrictedZones }],
       'import/order': [
         'error',

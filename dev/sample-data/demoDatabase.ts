@@ -8,7 +8,9 @@ import { createSampleUserData } from './sampleUserData';
 
 const DEMO_MEAL_COUNT = 90 * SAMPLE_MEAL_TIMES.length;
 
-/** Opens a database that is separate from the user's, and fills it with sample meals if it is empty. */
+/**
+ * Opens a database that is separate from the user's, and fills it with sample meals if it is empty.
+ */
 export async function openDemoDatabase(): Promise<Database> {
   const database = await createDatabase(await openSqliteConnection('withmeals-demo.db'));
   await database.write(async (orm) => {

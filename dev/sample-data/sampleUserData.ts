@@ -37,8 +37,9 @@ function chooseDoses(fatG: number, daysAgo: number, random: Random): Dose[] {
   const pills = Math.max(1, Math.round(fatG / random.pickInteger(12, 22)));
   if (daysAgo % 90 >= 40 && daysAgo % 90 < 54) return [buildDose(SHORTAGE_ENZYME, pills)];
   if (fatG < 7) return [buildDose(SNACK_ENZYME, 1)];
-  if (fatG > 20 && random.isTrueWithPercent(15))
+  if (fatG > 20 && random.isTrueWithPercent(15)) {
     return [buildDose(MAIN_ENZYME, pills), buildDose(SNACK_ENZYME, 1)];
+  }
   return [buildDose(MAIN_ENZYME, pills)];
 }
 
@@ -76,7 +77,9 @@ function buildMeal(food: SampleFood, eatenAt: number, daysAgo: number, random: R
   };
 }
 
-/** Generates a synthetic log of six meals a day that ends at `now`. Equal arguments give equal data. */
+/**
+ * Generates a synthetic log of six meals a day that ends at `now`. Equal arguments give equal data.
+ */
 export function createSampleUserData(mealCount: number, now: number, seed = 1): UserData {
   const random = createRandom(seed);
   const meals: Meal[] = [];

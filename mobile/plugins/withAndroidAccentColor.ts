@@ -1,7 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
 import { AndroidConfig, withAndroidColorsNight, withAndroidStyles } from 'expo/config-plugins';
 
-/** Gives Android's alerts and pickers the app's `primaryColor`, or `darkColor` in the dark theme. */
+/**
+ * Gives Android's alerts and pickers the app's `primaryColor`, or `darkColor` in the dark theme.
+ */
 export default function withAndroidAccentColor(
   config: ExpoConfig,
   { darkColor }: { darkColor: string },

@@ -31,7 +31,9 @@ function withRulesResource(config: ExpoConfig): ExpoConfig {
   ]);
 }
 
-/** Forbids cleartext traffic and any system copy of the database. Debug manifests allow cleartext. */
+/**
+ * Forbids cleartext traffic and any system copy of the database. Debug manifests allow cleartext.
+ */
 export default function withAndroidPrivacy(config: ExpoConfig): ExpoConfig {
   return withAndroidManifest(withRulesResource(config), (manifestConfig) => {
     const { $: attributes } = AndroidConfig.Manifest.getMainApplicationOrThrow(

@@ -33,8 +33,9 @@ test.each(Object.entries(OPERATIONS))(
     for (let failingCall = 1; failingCall <= statementCount; failingCall += 1) {
       const database = await createTestDatabase(SEED_DATA);
       database.onStatement.mockImplementation(() => {
-        if (database.onStatement.mock.calls.length === failingCall)
+        if (database.onStatement.mock.calls.length === failingCall) {
           throw new Error(`Injected failure: call=${failingCall}`);
+        }
       });
 
       await expect(operation(database)).rejects.toThrow();

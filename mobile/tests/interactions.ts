@@ -7,7 +7,9 @@ import type { Meal } from '@/domain/meal';
 
 import androidPickerModule from './androidPickerModule';
 
-/** The longest chain of renders and queries, which is the launch, settles within this many turns. */
+/**
+ * The longest chain of renders and queries, which is the launch, settles within this many turns.
+ */
 const SETTLE_TURN_COUNT = 10;
 
 /** Advances the fake clock, and then runs the queries and renders that follow. */

@@ -20,7 +20,8 @@ function readGeneratedFile(path: string) {
 
 const readAndroidManifest = () => readGeneratedFile('android/app/src/main/AndroidManifest.xml');
 
-// Generates both native projects in a copy of the app. That needs neither Xcode nor the Android SDK.
+// Generates both native projects in a copy of the app. That needs neither Xcode
+// nor the Android SDK.
 beforeAll(() => {
   for (const path of PROJECT_FILES) {
     cpSync(join(__dirname, '..', path), join(projectDirectory, path), { recursive: true });

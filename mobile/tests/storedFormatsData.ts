@@ -12,7 +12,9 @@ const CUSTOM_ENZYME = buildEnzyme({
   createdAt: 1,
 });
 
-/** What every file in fixtures/ holds. It uses each field, each outcome and both estimate sources. */
+/**
+ * What every file in fixtures/ holds. It uses each field, each outcome and both estimate sources.
+ */
 export const FIXTURE_USER_DATA: UserData = {
   settings: {
     activeEnzymeId: CREON.id,

@@ -33,7 +33,9 @@ export async function listFrequentMeals(orm: Orm, now: number): Promise<Meal[]> 
   return rankFrequentMeals(await listMealsSince(orm, resolveRangeStart('30_days', now)));
 }
 
-/** Finds the latest meal of each of the most recent names in which a word starts with `typedName`. */
+/**
+ * Finds the latest meal of each of the most recent names in which a word starts with `typedName`.
+ */
 export async function findNameSuggestions(orm: Orm, typedName: string): Promise<Meal[]> {
   const prefix = createSearchKey(typedName);
   if (prefix.length < MIN_SUGGESTION_PREFIX_LENGTH) return [];

@@ -17,7 +17,9 @@ const MIN_FREQUENT_MEAL_COUNT = 2;
 export const MAX_SUGGESTIONS = 3;
 export const MIN_SUGGESTION_PREFIX_LENGTH = 2;
 
-/** The typing check needs this many meals with pills, and asks above this multiple of the highest. */
+/**
+ * The typing check needs this many meals with pills, and asks above this multiple of the highest.
+ */
 export const TYPING_CHECK = { minMealCount: 5, factor: 3 };
 
 export interface SimilarMeals {

@@ -67,7 +67,9 @@ function calculateProteaseMedian(meals: readonly Meal[]): number | null {
   );
 }
 
-/** Lists single products in the order in which `meals` first has them, and then the other groups. */
+/**
+ * Lists single products in the order in which `meals` first has them, and then the other groups.
+ */
 export function summarizeByProduct(meals: readonly Meal[]): ProductSummary[] {
   const groups = groupBy(meals, (meal) => getProductKey(classifyProduct(meal)));
   const summaries = groups.map(([key, groupMeals]) => {

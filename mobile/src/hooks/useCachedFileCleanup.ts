@@ -2,7 +2,9 @@ import { useEffect } from 'react';
 
 import { useServices } from '@/providers/ServicesContext';
 
-/** Deletes earlier exports at launch. Right after a share, another app may still be reading them. */
+/**
+ * Deletes earlier exports at launch. Right after a share, another app may still be reading them.
+ */
 export function useCachedFileCleanup(): void {
   const { fileSharing } = useServices();
   useEffect(() => {

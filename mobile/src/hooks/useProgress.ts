@@ -2,7 +2,9 @@ import { useState } from 'react';
 
 import type { ProgressCallback } from '@/domain/backup/backupFormat';
 
-/** Returns the last reported fraction, and a callback that yields so that the screen can draw it. */
+/**
+ * Returns the last reported fraction, and a callback that yields so that the screen can draw it.
+ */
 export function useProgress(): [number, ProgressCallback] {
   const [progress, setProgress] = useState(0);
 

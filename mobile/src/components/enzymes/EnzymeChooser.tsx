@@ -55,9 +55,9 @@ export function EnzymeChooser({
   const productsByBrand = ENZYME_CATALOG[region];
 
   const save = useAsyncAction(async () => {
-    if (brand === null)
+    if (brand === null) {
       await customForm.handleSubmit((details) => onSave({ ...details, isCustom: true }))();
-    else if (product) await onSave({ ...product, isCustom: false });
+    } else if (product) await onSave({ ...product, isCustom: false });
     else setSelection({ ...selection, isProductMissing: true });
   });
 

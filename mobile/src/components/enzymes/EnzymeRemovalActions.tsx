@@ -30,8 +30,9 @@ export function EnzymeRemovalActions({ enzyme, onDeleted }: EnzymeRemovalActions
 
   const deleteEnzyme = useAsyncAction(async () => {
     const title = commonText.formatDeleteTitle(formatEnzymeLabel(enzyme));
-    if (!(await requestConfirmation({ title, ...enzymeText.deleteDialog, isDestructive: true })))
+    if (!(await requestConfirmation({ title, ...enzymeText.deleteDialog, isDestructive: true }))) {
       return;
+    }
     await enzymeWrites.delete(enzyme.id);
     onDeleted();
   });

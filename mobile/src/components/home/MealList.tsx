@@ -37,12 +37,14 @@ export function MealList({ header, searchText = '' }: MealListProps): ReactNode 
   }
 
   function renderStatus(): ReactElement | null {
-    if (list.isError)
+    if (list.isError) {
       return <LoadError onRetry={list.isFetchNextPageError ? loadNextPage : list.refetch} />;
+    }
     if (list.isPending || list.hasNextPage) return <LoadingIndicator />;
     if (meals.length > 0) return null;
-    if (searchText.trim() !== '')
+    if (searchText.trim() !== '') {
       return <EmptyState icon="search" message={homeText.noSearchResults} />;
+    }
     return <EmptyState icon="meal" message={homeText.noMeals} />;
   }
 

@@ -10,7 +10,10 @@ import type { MealFormValues } from '@/domain/mealForm';
 import { useEnzymes } from '@/hooks/useEnzymes';
 import { mealEntryText } from '@/locales/en/mealEntry';
 
-/** Adds a dose of an enzyme that the meal does not use yet, or asks for a new enzyme if none is left. */
+/**
+ * Adds a dose of an enzyme that the meal does not use yet, or asks for a new enzyme if none is
+ * left.
+ */
 export function AddDoseButton({ onAdd }: { onAdd: (enzyme: Enzyme) => void }): ReactNode {
   const { data: enzymes = [] } = useEnzymes();
   const { getValues } = useFormContext<MealFormValues>();

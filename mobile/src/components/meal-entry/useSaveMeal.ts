@@ -6,7 +6,10 @@ import { useMealWrites } from '@/hooks/useMealWrites';
 import { mealEntryText } from '@/locales/en/mealEntry';
 import { useServices } from '@/providers/ServicesContext';
 
-/** Returns a function that saves the meal, or resolves to false if the user stops at the typing check. */
+/**
+ * Returns a function that saves the meal, or resolves to false if the user stops at the typing
+ * check.
+ */
 export function useSaveMeal(source: MealFormSource): (details: MealDetails) => Promise<boolean> {
   const { requestConfirmation } = useServices();
   const isUnusualTotal = useCheckLipaseTotal();

@@ -37,8 +37,9 @@ async function validateBackup(
 ): Promise<BackupReadResult> {
   const signature = backupSignatureSchema.safeParse(document);
   if (!signature.success) return { problem: { kind: 'not_a_backup' } };
-  if (Number(signature.data.version) > BACKUP_VERSION)
+  if (Number(signature.data.version) > BACKUP_VERSION) {
     return { problem: { kind: 'newer_version' } };
+  }
 
   const envelope = backupEnvelopeSchema.safeParse(document, PARSE_OPTIONS);
   if (!envelope.success) return { problem: convertToProblem(envelope.error, []) };
