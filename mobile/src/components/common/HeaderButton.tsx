@@ -10,11 +10,18 @@ export function HeaderButton({
 }: ComponentProps<typeof Touchable> & { label: string }): ReactNode {
   return (
     <Touchable aria-label={label} hitSlop={spacing.sm} style={styles.button} {...props}>
-      <Text variant="strong" color="action" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+      <Text
+        variant="strong"
+        color="action"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
         {label}
       </Text>
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({ button: { minHeight: 36, paddingHorizontal: spacing.lg } });
+const styles = StyleSheet.create({
+  button: { minHeight: 36, maxWidth: 120, paddingHorizontal: spacing.lg },
+});

@@ -12,15 +12,15 @@ import { SelectedMeals } from './SelectedMeals';
 
 const BASE_HEIGHT = 232;
 const BASE_FONT_SIZE = 12;
-/** Larger tick labels would overlap. The table below the chart has the same data at any size. */
-const MAX_FONT_SCALE = 1.3;
+/** The width that the tick labels need at `BASE_FONT_SIZE`. They grow only as far as they fit. */
+const BASE_WIDTH = 256;
 /** The screen's and the card's padding, on both sides. */
 const HORIZONTAL_PADDING = 4 * spacing.lg;
 const TAP_RADIUS = 24;
 
 export function InteractiveChart({ meals }: { meals: Meal[] }): ReactNode {
   const width = useWindowDimensions().width - HORIZONTAL_PADDING;
-  const scale = useFontScale(MAX_FONT_SCALE);
+  const scale = useFontScale(width / BASE_WIDTH);
   const layout = useMemo(
     () =>
       calculateChartLayout(meals, {

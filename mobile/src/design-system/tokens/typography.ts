@@ -25,9 +25,12 @@ export const MAX_FONT_SCALE = 2;
 /** Like the system's bars, fixed headers and footers grow less, to leave height for content. */
 export const MAX_BAR_FONT_SCALE = 1.3;
 
-/** The size at which a seven-digit number still fits on one line of a 320 pt screen. */
-const MAX_SCALED_FONT_SIZE = 46;
+/** The scale at which an eight-digit numeral still fits in a card on a 320 pt screen. */
+const MAX_NUMERAL_FONT_SCALE = 1.1;
+/** The scale at which a long word of a title still fits on one line. */
+const MAX_TITLE_FONT_SCALE = 1.5;
 
 export function getMaxFontScale(variant: TextVariant): number {
-  return Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / typography[variant].fontSize);
+  if (variant === 'numeral') return MAX_NUMERAL_FONT_SCALE;
+  return variant === 'title' ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE;
 }
