@@ -19,7 +19,7 @@ export function Figure({ value, label, marker, testID }: FigureProps): ReactNode
           {value}
         </Text>
       </Row>
-      <Caption>{label}</Caption>
+      <Caption maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>{label}</Caption>
     </Column>
   );
 }

@@ -1,6 +1,6 @@
 import { Fragment, type ReactNode } from 'react';
 
-import { Caption, Card, Column, Divider, Label, Row, Text } from '@/design-system';
+import { Caption, Card, Column, Divider, Label, Row, Text, useIsNarrow } from '@/design-system';
 import { formatSnapshotLabel, formatUnits } from '@/domain/doseFormatting';
 import { OUTCOMES } from '@/domain/meal';
 import { isSingleProduct, type ProductSummary } from '@/domain/productStatistics';
@@ -9,8 +9,9 @@ import { reviewText } from '@/locales/en/review';
 import { formatInteger } from '@/utils/numberFormatting';
 
 function MedianRow({ unit, median }: { unit: string; median: number | null }): ReactNode {
+  const isNarrow = useIsNarrow();
   return (
-    <Row justify="space-between">
+    <Row justify="space-between" wraps={isNarrow}>
       <Text>{reviewText.formatMedianOf(unit)}</Text>
       <Text variant="strong" style={{ flexShrink: 0 }}>
         {formatUnits(median)}
