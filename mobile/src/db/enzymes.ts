@@ -7,9 +7,13 @@ import { additionalDoses, enzymes, meals } from './schema';
 import { getSettings, updateSettings } from './settings';
 
 /** Lists every enzyme, archived ones included, oldest first. */
+export async function listStoredEnzymes(orm: Orm): Promise<StoredEnzyme[]> {
+  return await orm.select().from(enzymes).orderBy(enzymes.createdAt, enzymes.id);
+}
+
 export async function listEnzymes(orm: Orm): Promise<Enzyme[]> {
   const { activeEnzymeId } = await getSettings(orm);
-  const rows = await orm.select().from(enzymes).orderBy(enzymes.createdAt, enzymes.id);
+  const rows = await listStoredEnzymes(orm);
   return rows.map((row) => ({ ...row, isActive: row.id === activeEnzymeId }));
 }
 

@@ -1,4 +1,4 @@
-import { and, eq, gte, lt, sql } from 'drizzle-orm';
+import { and, eq, gte, lt, type SQL, sql } from 'drizzle-orm';
 
 import type { Meal } from '@/domain/meal';
 import { MEAL_PAGE_SIZE, type MealPage } from '@/domain/mealList';
@@ -35,12 +35,16 @@ export function listMealsBetween(orm: Orm, start: number, end: number): Promise<
   return selectMeals(orm, { where: and(gte(meals.eatenAt, start), lt(meals.eatenAt, end)) });
 }
 
+function buildStartCondition(start: number | null): SQL | undefined {
+  return start === null ? undefined : gte(meals.eatenAt, start);
+}
+
 /** Lists meals with `eatenAt >= start`, or every meal when `start` is null. */
 export function listMealsSince(orm: Orm, start: number | null): Promise<Meal[]> {
-  return selectMeals(orm, { where: start === null ? undefined : gte(meals.eatenAt, start) });
+  return selectMeals(orm, { where: buildStartCondition(start) });
 }
 
 /** Counts the meals that `listMealsSince` returns. */
 export async function countMealsSince(orm: Orm, start: number | null): Promise<number> {
-  return await orm.$count(meals, start === null ? undefined : gte(meals.eatenAt, start));
+  return await orm.$count(meals, buildStartCondition(start));
 }

@@ -5,6 +5,7 @@ import type { ProgressCallback, UserData } from '@/domain/backup/backupFormat';
 import type { Meal } from '@/domain/meal';
 
 import type { Database, Orm } from './database';
+import { listStoredEnzymes } from './enzymes';
 import { insertRows } from './insertRows';
 import { countMealsSince } from './mealReads';
 import { selectMeals } from './mealRows';
@@ -30,7 +31,7 @@ export async function readUserData(orm: Orm, onProgress?: ProgressCallback): Pro
 
   return {
     settings: await getSettings(orm),
-    enzymes: await orm.select().from(enzymes).orderBy(enzymes.createdAt, enzymes.id),
+    enzymes: await listStoredEnzymes(orm),
     meals: allMeals,
   };
 }

@@ -28,7 +28,7 @@ export function buildLegendPath(outcome: RatedOutcome): string {
 }
 
 /** Outcomes that share a point stand side by side, so that each keeps its exact lipase position. */
-function placeMarkers(points: readonly ChartPoint[]): Marker[] {
+function createMarkers(points: readonly ChartPoint[]): Marker[] {
   return points.flatMap((point) => {
     const outcomes = RATED_OUTCOMES.filter((outcome) =>
       point.meals.some((meal) => meal.outcome === outcome),
@@ -47,7 +47,7 @@ function placeMarkers(points: readonly ChartPoint[]): Marker[] {
 export function buildMarkerPaths(
   points: readonly ChartPoint[],
 ): { outcome: RatedOutcome; path: string }[] {
-  const markers = placeMarkers(points);
+  const markers = createMarkers(points);
   return RATED_OUTCOMES.map((outcome) => ({
     outcome,
     path: markers
@@ -65,7 +65,7 @@ export function findNearestPoint(
 ): ChartPoint | null {
   const measureDistance = ({ x, y }: Position): number =>
     Math.hypot(x - position.x, y - position.y);
-  const [nearestMarker] = placeMarkers(points)
+  const [nearestMarker] = createMarkers(points)
     .filter((marker) => measureDistance(marker) <= maxDistance)
     .sort((first, second) => measureDistance(first) - measureDistance(second));
   return nearestMarker?.point ?? null;

@@ -45,7 +45,7 @@ export function createEditedDoseFields(dose: Dose): DoseFields {
   return { enzyme, pills: String(pills), earlierDoses: [dose] };
 }
 
-function isSameProduct(first: EnzymeSnapshot, second: EnzymeSnapshot): boolean {
+function hasSameEnzymeAndStrength(first: EnzymeSnapshot, second: EnzymeSnapshot): boolean {
   return (
     first.enzymeId === second.enzymeId &&
     first.lipaseUnitsPerPillSnapshot === second.lipaseUnitsPerPillSnapshot
@@ -66,7 +66,7 @@ export function createRepeatedDoseFields(
 
   return groupBy(doses, findAvailableEnzyme).map(([availableEnzyme, earlierDoses]) => {
     const enzyme = createEnzymeSnapshot(availableEnzyme);
-    const isUnchanged = earlierDoses.every((dose) => isSameProduct(dose, enzyme));
+    const isUnchanged = earlierDoses.every((dose) => hasSameEnzymeAndStrength(dose, enzyme));
     return {
       enzyme,
       pills: isUnchanged ? String(calculateTotalPills(earlierDoses)) : '',
@@ -113,5 +113,5 @@ export function findEditedStrength(
 
 /** Whether the fields no longer show the repeated doses, so that the form must state them. */
 export function differsFromEarlierDoses({ enzyme, pills, earlierDoses }: DoseFields): boolean {
-  return earlierDoses.some((dose) => pills === '' || !isSameProduct(dose, enzyme));
+  return earlierDoses.some((dose) => pills === '' || !hasSameEnzymeAndStrength(dose, enzyme));
 }

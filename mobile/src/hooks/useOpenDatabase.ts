@@ -7,6 +7,6 @@ import { queryKeys } from './queryKeys';
 
 export function useOpenDatabase(): UseQueryResult<Database> {
   const { openDatabase } = useServices();
-  // A static query ignores invalidation, so the app never opens a second connection.
+  // A static query ignores invalidation, so a restore or a deletion does not reopen the database.
   return useQuery({ queryKey: queryKeys.database, queryFn: openDatabase, staleTime: 'static' });
 }

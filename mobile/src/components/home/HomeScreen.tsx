@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Column, IconButton, SplitRow, Text } from '@/design-system';
+import { Column, Heading, IconButton, SplitRow } from '@/design-system';
 import { homeText } from '@/locales/en/home';
 
 import { HomeFooter } from './HomeFooter';
@@ -29,9 +29,9 @@ export function HomeScreen(): ReactNode {
         <HomeNotice />
       </Column>
       <SplitRow>
-        <Text role="heading" variant="strong" color="secondaryText">
+        <Heading variant="strong" color="secondaryText">
           {homeText.previousMeals}
-        </Text>
+        </Heading>
         <IconButton
           icon="search"
           label={homeText.search}

@@ -12,7 +12,10 @@ import { homeText } from '@/locales/en/home';
 
 import { OutcomeButtons } from './OutcomeButtons';
 
-/** The next meal appears under the same buttons, so a double tap would rate it too. */
+/**
+ * The next meal appears under the same buttons, so a double tap would rate it too. Unlike
+ * `ignoresSecondTap`, this also covers a neighboring button and a screen reader's press.
+ */
 const DOUBLE_TAP_GUARD_MS = 700;
 
 export function RatingCard({ meal }: { meal: Meal }): ReactNode {
